@@ -1,9 +1,8 @@
 import { plainDigits } from './numbers/digits';
 
-// Latin accents, Arabic vowel marks and tatweel, Thai tone marks and invisible characters.
+// Latin accents, Arabic vowel marks and tatweel, and Thai tone marks.
 // Thai vowels and Japanese voicing marks stay, because they tell words apart.
-const MARKS =
-  /[\u0300-\u036f\u064b-\u065f\u0670\u0e47-\u0e4c]|[\u0640\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+const MARKS = /[\u0300-\u036f\u064b-\u065f\u0670\u0e47-\u0e4c]|\u0640/g;
 
 const LETTERS: Record<string, string> = {
   đ: 'd',
@@ -25,7 +24,8 @@ const KATAKANA_OFFSET = 0x60;
 
 /** Text for comparing, not showing: one case, width, kana and set of digits, with no accents. */
 export function fold(text: string): string {
-  return plainDigits(text.normalize('NFKD'))
+  return plainDigits(text)
+    .normalize('NFKD')
     .toLowerCase()
     .replace(MARKS, '')
     .normalize('NFC')
