@@ -1,0 +1,26 @@
+import type { Source } from '../../core/library';
+
+export const SOURCES = {
+  wpath: { name: 'WPATH Standards of Care 8', year: 2022 },
+  endocrineSociety: { name: 'Endocrine Society', year: 2017 },
+  injectionReview: { name: 'Endocrine Practice', year: 2024 },
+  protocolReview: { name: 'Healthcare 10:121', year: 2022 },
+  ema: { name: 'European Medicines Agency', year: 2020 },
+  bms: { name: 'British Menopause Society', year: 2024 },
+  nams: { name: 'North American Menopause Society', year: 2022 },
+  collister: { name: 'Collister et al.', year: 2022 },
+  ontario: { name: 'Rainbow Health Ontario', year: null },
+  nhs: { name: 'NHS', year: null },
+  hse: { name: 'HSE Ireland', year: null },
+  aldactone: { name: 'Aldactone', year: null, isProductLabel: true },
+  androgel: { name: 'AndroGel', year: null, isProductLabel: true },
+  leuprorelin: { name: 'Leuprorelin', year: null, isProductLabel: true },
+  nebido: { name: 'Nebido', year: null, isProductLabel: true },
+  oestrogel: { name: 'Oestrogel', year: null, isProductLabel: true },
+  progynova: { name: 'Progynova', year: null, isProductLabel: true },
+  sustanon: { name: 'Sustanon 250', year: null, isProductLabel: true },
+  testogel: { name: 'Testogel', year: null, isProductLabel: true },
+  triptorelin: { name: 'Triptorelin', year: null, isProductLabel: true },
+  utrogestan: { name: 'Utrogestan', year: null, isProductLabel: true },
+  vagifem: { name: 'Vagifem', year: 2022, isProductLabel: true },
+} satisfies Record<string, Source>;

@@ -1,0 +1,4 @@
+export * from './article';
+export * from './assemble';
+export * from './catalogue';
+export * from './search';
