@@ -90,7 +90,7 @@ export const FEMINISING: ArticleOutline[] = [
       ['olderGuideline', 'cyproteroneOlder', SOURCES.endocrineSociety],
     ],
     doseNotes: ['cyproteroneRestricted'],
-    redFlags: { emergency: ['seizure', 'chest'], sameDay: ['liver', 'leg'], soon: ['meningioma'] },
+    redFlags: { emergency: ['seizure', 'chest', 'suicide'], sameDay: ['liver', 'leg'], soon: ['meningioma'] },
     sources: [SOURCES.ema, ...blocker.sources],
   },
   {

@@ -11,7 +11,7 @@ const testosterone = {
   kidney: ['fluidRetention', 'creatinine'],
   redFlags: { emergency: ['chest', 'leg', 'stroke', 'allergy'], soon: ['pregnancy'] },
   vietnamBrands: [],
-  sources: [SOURCES.wpath, SOURCES.endocrineSociety, SOURCES.ontario, SOURCES.collister],
+  sources: [SOURCES.wpath, SOURCES.endocrineSociety, SOURCES.ontario, SOURCES.nebido, SOURCES.collister],
 } satisfies Partial<ArticleOutline>;
 
 export const MASCULINISING: ArticleOutline[] = [
