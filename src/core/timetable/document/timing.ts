@@ -1,0 +1,93 @@
+import { timeOfMinutes, weekdayOf, type ClockTime, type LocalDate } from '../../time';
+import { NOON } from '../grammar/times';
+import { mentions, within, type PrintedTime } from '../text/token';
+import { hasDays, type Entry } from './entries';
+import { providerFor } from './nearest';
+
+const MAX_TIMES_A_DAY = 8;
+const EARLIEST_START = 5 * 60;
+
+export interface Slot {
+  time: ClockTime | null;
+  durationMin: number | null;
+}
+
+const isTimed = (entry: Entry): boolean => entry.times.length > 0;
+
+/** The times that each shift stands for, from lines such as "Shift 2: 12:00-16:00". */
+function legendOf(entries: Entry[]): Map<string, PrintedTime> {
+  const legend = new Map<string, PrintedTime>();
+  for (const { times, shifts } of entries) {
+    for (const time of times) {
+      for (const name of [time.shift, ...shifts.slice(0, 2)])
+        if (name && !legend.has(name)) legend.set(name, time);
+    }
+  }
+  return legend;
+}
+
+/** A duration printed once for the whole page. A labelled one beats a stray "2 hours". */
+function commonDuration(entries: Entry[]): number | undefined {
+  const stated = entries.filter((entry) => entry.dates.length === 0 || mentions(entry.tokens, 'lasting'));
+  const labelled = stated.filter(
+    ({ durationMin = 0, tokens }) => within(durationMin, 20, 720) && mentions(tokens, 'lasting'),
+  );
+  const plausible = stated.filter(({ durationMin = 0 }) => within(durationMin, 150, 600));
+  return [...labelled, ...plausible].find(
+    (entry) => !hasDays(entry) || !isTimed(entry) || entry === entries.findLast(isTimed),
+  )?.durationMin;
+}
+
+/** "1:30" with no am or pm is in the afternoon, and so is "6:00" on an evening shift. */
+function startOf({ minutes, settled }: PrintedTime, shifts: string[]): ClockTime {
+  const isLate = shifts.includes('afternoon') || shifts.includes('evening');
+  const isAfterNoon = !settled && within(minutes, 60, isLate ? 9 * 60 : EARLIEST_START - 1);
+  return timeOfMinutes(minutes + (isAfterNoon ? NOON : 0));
+}
+
+/** Finds the times of a day's sessions, wherever on the page they are printed. `sources` are the entries that give days. */
+export function timingOf(entries: Entry[], sources: Entry[]): (entry: Entry, date: LocalDate) => Slot[] {
+  const giving = new Set(sources);
+  const others = entries.filter((entry) => !giving.has(entry));
+  const general = others.filter((entry) => isTimed(entry) && entry.weekdays.length === 0);
+  const patterns = entries.filter((entry) => isTimed(entry) && entry.weekdays.length > 0);
+  const legend = legendOf([...general, ...patterns]);
+  const assigned = others
+    .filter((entry) => !isTimed(entry) && entry.shifts.length <= 2)
+    .flatMap(({ shifts }) => shifts);
+  const offersChoice =
+    new Set(legendOf(general.filter(({ times }) => times.every((time) => time.durationMin))).values()).size >
+    1;
+  const firstUntimed = sources.find((entry) => !isTimed(entry));
+  const pageDuration = commonDuration(entries);
+
+  function lenderFor(entry: Entry, date: LocalDate): Pick<Entry, 'times' | 'durationMin'> | undefined {
+    if (isTimed(entry)) return entry;
+    const ofShift = (shifts: string[]): PrintedTime | undefined =>
+      legend.get(shifts.find((name) => legend.has(name)) ?? '');
+    const byWeekday = patterns.find(
+      ({ weekdays }) => entry.dates.length > 0 && weekdays.includes(weekdayOf(date)),
+    );
+    const shiftTime = ofShift(entry.shifts) ?? (byWeekday ? undefined : ofShift(assigned));
+    if (shiftTime) return { times: [shiftTime] };
+    const interleaves = sources.some(({ row }) =>
+      within(row, general[0]?.row ?? 0, general.at(-1)?.row ?? 0),
+    );
+    const nearby =
+      offersChoice && !interleaves ? undefined : providerFor(entry, firstUntimed ?? entry, general);
+    const repeats = mentions(entry.tokens, 'sameTime', 'moved', 'insteadOf');
+    const above = repeats ? sources.findLast((each) => isTimed(each) && each.row <= entry.row) : undefined;
+    return byWeekday ?? nearby ?? above;
+  }
+
+  return (entry, date) => {
+    const lender = lenderFor(entry, date);
+    const stated = entry.durationMin ?? lender?.durationMin ?? pageDuration ?? 0;
+    const durationMin = within(stated, 20, 1440) ? stated : null;
+    if (!lender) return [{ time: null, durationMin }];
+    return lender.times.slice(0, MAX_TIMES_A_DAY).map((time) => ({
+      time: startOf(time, entry.shifts),
+      durationMin: time.durationMin ?? durationMin,
+    }));
+  };
+}

@@ -1,0 +1,64 @@
+import { plainDigits } from '../../numbers';
+
+// Latin accents, Arabic vowels and stretching, Thai marks and kana voicing: recognition loses them all.
+const MARKS = /[\u0300-\u036f\u0640\u064b-\u065f\u0670\u0e31\u0e34-\u0e3a\u0e47-\u0e4e\u3099\u309a]/g;
+// Its vowel mark is all that tells March (มี.ค.) from January (ม.ค.), so it is spelled out first.
+const THAI_MARCH = /ม ?ี ?\.? ?ค(?![ก-๎])/g;
+// The Thai era (พ.ศ.) is spelled like "Wed. Fri.", and the size of a year gives its era anyway.
+const THAI_ERA = /[พค] ?\.? ?ศ ?\.? ?(?=2[05]\d\d)/g;
+const HAN_DIGITS = '一二三四五六七八九';
+const HAN_NUMBER = `(?:[二三四五]?十[${HAN_DIGITS}]?|[${HAN_DIGITS}])`;
+const HAN_QUANTITY = new RegExp(
+  `${HAN_NUMBER}(?=[次回])|(?<![周週期拜])${HAN_NUMBER}(?=[月日号號点點时時分])`,
+  'g',
+);
+const DIGIT_LOOKALIKES = /\b[\dOoIl]{1,4}(?:[:/.][\dOoIl]{1,4}){1,2}\b/g;
+
+const VARIANTS: [RegExp, string][] = [
+  [/đ/g, 'd'],
+  [/ß/g, 'ss'],
+  [/ة/g, 'ه'],
+  [/[ىی]/g, 'ي'],
+  [/[’‘`]/g, "'"],
+  [/[-‐-―−~〜→]+>?|ー(?= ?\d)/g, '-'],
+  [/[、،・·•‧ㆍᆞ]/g, ','],
+  [/٫/g, '.'],
+];
+
+function hanValue(numeral: string): string {
+  const digit = (text = ''): number => (text ? HAN_DIGITS.indexOf(text) + 1 : 0);
+  const [tens, units] = numeral.split('十');
+  return String(units === undefined ? digit(tens) : (digit(tens) || 1) * 10 + digit(units));
+}
+
+function repairDigits(text: string): string {
+  return /\d/.test(text) ? text.replace(/o/gi, '0').replace(/[Il]/g, '1') : text;
+}
+
+/** One spelling for all the ways in which a text is printed or misread. */
+export function fold(text: string): string {
+  const bare = plainDigits(text.replaceAll('º', '°'))
+    .replace(DIGIT_LOOKALIKES, repairDigits)
+    .replace(HAN_QUANTITY, hanValue)
+    .replace(THAI_MARCH, 'มีนาคม')
+    .replace(THAI_ERA, ' ')
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(MARKS, '')
+    .normalize('NFC');
+  return VARIANTS.reduce((result, [variant, usual]) => result.replace(variant, usual), bare);
+}
+
+export interface Atom {
+  text: string;
+  glued: boolean;
+}
+
+/** Numbers, Latin and Arabic words, and single characters of everything else. Table bars count as spaces. */
+export function atomsOf(line: string): Atom[] {
+  return fold(line)
+    .split(/[\s|¦_\u2500-\u257f]+/)
+    .flatMap((chunk) =>
+      (chunk.match(/\d+|[a-z]+|[ء-ي]+|./g) ?? []).map((text, index) => ({ text, glued: index > 0 })),
+    );
+}

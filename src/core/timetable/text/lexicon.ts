@@ -1,0 +1,47 @@
+import type { Language } from '../../languages';
+import { WORDS } from '../words';
+import { CUES, type WordList } from '../words/wordList';
+import { fold } from './fold';
+import type { Meanings, Tag } from './token';
+
+/** Folded phrases, without their spaces. */
+export type Lexicon = Map<string, Meanings>;
+
+type Sense = [spellings: string, tag: Tag, value: number];
+
+function sensesOf(words: WordList): Sense[] {
+  const counted = (tag: Tag, list: string[] = []): Sense[] =>
+    list.map((spellings, index) => [spellings, tag, index + 1]);
+  const cued = (cues: WordList['cues'] = {}): Sense[] => CUES.map((cue) => [cues[cue] ?? '', cue, 0]);
+  return [
+    ...counted('monthName', words.months),
+    ...counted('weekday', words.weekdays),
+    ...counted('shortWeekday', words.shortWeekdays),
+    ...counted('spelled', words.numbers),
+    ...counted('ordinal', words.ordinals),
+    ...Object.entries(words.eras ?? {}).map(([spellings, year]): Sense => [spellings, 'era', year]),
+    ...Object.values(words.duals ?? {}).map((spellings): Sense => [spellings, 'dual', 2]),
+    ...cued(words.duals),
+    ...cued(words.cues),
+  ].filter((sense) => sense[0]);
+}
+
+function build(words: WordList): Lexicon {
+  const lexicon: Lexicon = new Map();
+  for (const [spellings, tag, value] of sensesOf(words)) {
+    for (const phrase of fold(spellings).replace(/\s/g, '').split('|')) {
+      const meanings = lexicon.get(phrase) ?? {};
+      meanings[tag] = value;
+      lexicon.set(phrase, meanings);
+    }
+  }
+  return lexicon;
+}
+
+const lexicons = new Map<Language, Lexicon>();
+
+export function lexiconOf(language: Language): Lexicon {
+  const lexicon = lexicons.get(language) ?? build(WORDS[language]);
+  lexicons.set(language, lexicon);
+  return lexicon;
+}
