@@ -1,0 +1,44 @@
+import { parseNumber } from '../numbers';
+import type { Lexicon } from './lexicon';
+import { type Phrase, phrasesOf } from './phrases';
+import { isLetters, type Piece } from './text';
+import type { Kind, Meaning, Token } from './tokens';
+
+const PUNCTUATION: [string, Kind][] = [
+  [',،、', 'comma'],
+  ['.;؛。!', 'end'],
+  [':', 'colon'],
+  ['([「【〔《<', 'open'],
+  [')]」】〕》>', 'close'],
+  ['|│', 'gap'],
+];
+
+function readNumber(key: string, next: Phrase | undefined, locale: string): number {
+  const parsed = parseNumber(key, { locale });
+  if (parsed.kind === 'number') return parsed.value;
+  // International units come in whole numbers.
+  return parsed.kind === 'ambiguous' && next?.meanings?.[0]?.unit === 'IU' ? parsed.asThousands : NaN;
+}
+
+function readUnlisted(key: string, next: Phrase | undefined, locale: string): Meaning {
+  if (isLetters(key)) return { kind: 'word', value: NaN };
+  if (!/\d/.test(key))
+    return { kind: PUNCTUATION.find(([marks]) => key && marks.includes(key))?.[1] ?? 'mark', value: NaN };
+  const [, hours, minutes] = /^(\d+)[:h](\d+)$/.exec(key) ?? [];
+  if (hours) return { kind: 'clock', value: 60 * Number(hours) + Number(minutes) };
+  if (/^\d+[-/.]\d\d?[-/.]\d+$/.test(key)) return { kind: 'date', value: NaN };
+  return { kind: 'number', value: readNumber(key, next, locale) };
+}
+
+export function tokenize(pieces: Piece[], line: number, lexicon: Lexicon, locale: string): Token[] {
+  const phrases = phrasesOf(pieces, lexicon.lookUp);
+  return phrases.flatMap(({ key, start, end, meanings }, index) =>
+    (meanings ?? [readUnlisted(key, phrases[index + 1], locale)]).map((meaning) => ({
+      key,
+      start,
+      end,
+      line,
+      ...meaning,
+    })),
+  );
+}
