@@ -1,22 +1,17 @@
 import { v5 as uuidFromName } from 'uuid';
-import type { DoseUnit } from '../medications/medication';
-import type { ClockTime, Instant, LocalDate } from '../time';
+import type { DoseUnit, Medication } from '../medications/medication';
+import type { DoseTime } from '../medications/schedule';
+import type { Instant } from '../time';
 
 export const DOSE_STATUSES = ['pending', 'taken', 'skipped', 'missed'] as const;
 export type DoseStatus = (typeof DOSE_STATUSES)[number];
-
-/** A place in a schedule. */
-export interface DoseTime {
-  scheduledAt: Instant;
-  localDate: LocalDate;
-  /** The wall-clock time it follows. Null for `everyNHours`, which follows the instant. */
-  slot: ClockTime | null;
-}
 
 export interface Dose extends DoseTime {
   id: string;
   medicationId: string;
   status: DoseStatus;
+  /** Missed by the 4-hour rule, and not by the person's own word. */
+  notLogged: boolean;
   takenAt: Instant | null;
   amount: number;
   doseUnit: DoseUnit | null;
@@ -43,7 +38,25 @@ export function doseId(medicationId: string, time: DoseTime): string {
   return uuidFromName(`${medicationId} ${slotKey(time)}`, DOSE_NAMESPACE);
 }
 
-/** Whether a person has answered for it. A dose that the 4-hour rule marked is not logged. */
-export function isLogged({ status, updatedAt }: Pick<Dose, 'status' | 'updatedAt'>): boolean {
-  return status === 'missed' ? updatedAt !== null : status !== 'pending';
+/** Whether a person has answered for it. */
+export function isLogged({ status, notLogged }: Dose): boolean {
+  return status !== 'pending' && !notLogged;
+}
+
+export function newDose(medication: Medication, time: DoseTime): Dose {
+  return {
+    ...time,
+    id: doseId(medication.id, time),
+    medicationId: medication.id,
+    status: 'pending',
+    notLogged: false,
+    takenAt: null,
+    amount: medication.doseAmount,
+    doseUnit: medication.doseUnit,
+    stockTaken: 0,
+    graceFrom: null,
+    snoozedUntil: null,
+    dismissed: false,
+    updatedAt: null,
+  };
 }

@@ -1,0 +1,51 @@
+import { groupBy, sortBy } from '../lists';
+import { isDaily } from '../medications/schedule';
+import { HOUR, type Instant, type Moment } from '../time';
+import { isRiskyToTake, type Course } from './course';
+import { isLogged, type Dose } from './dose';
+
+export interface AgendaItem {
+  course: Course;
+  dose: Dose;
+}
+
+/** The doses due at one minute. */
+export interface AgendaSlot {
+  at: Instant;
+  items: AgendaItem[];
+}
+
+/** How long a logged dose keeps its place on Today, so that Undo is at hand. */
+const UNDO_WINDOW = HOUR / 4;
+
+function isOnAgenda({ course, dose }: AgendaItem, { now, today }: Moment): boolean {
+  if (dose.dismissed && !isLogged(dose)) return false;
+  if (dose.localDate >= today) return dose.localDate === today;
+  if (dose.status === 'pending') return true;
+  if (course.doses.findLast((other) => other.scheduledAt <= now) !== dose) return false;
+  return isLogged(dose) ? now - (dose.updatedAt ?? 0) < UNDO_WINDOW : !isDaily(course.medication);
+}
+
+/** Today's doses by time, after earlier ones that are still pending and a non-daily medication's latest missed one. */
+export function agendaOf(courses: readonly Course[], moment: Moment): AgendaSlot[] {
+  const items = courses
+    .flatMap((course) => course.doses.map((dose) => ({ course, dose })))
+    .filter((item) => isOnAgenda(item, moment));
+  const slots = [...groupBy(items, ({ dose }) => dose.scheduledAt)].map(([at, items]) => ({ at, items }));
+  return sortBy(slots, ({ at }) => at);
+}
+
+/** What "Take all" covers in a slot: one pending dose of each medication, and none for which Take must ask. */
+export function takeAllItems(items: readonly AgendaItem[], now: Instant): AgendaItem[] {
+  const open = items.filter(
+    ({ course, dose }) => dose.status === 'pending' && !isRiskyToTake(course, dose, now),
+  );
+  return [...groupBy(open, ({ course }) => course).values()].map(([first]) => first);
+}
+
+/** Whether a slot can move out of the way: all logged, and not while the person was watching. */
+export function isSettled({ items }: AgendaSlot, watchingSince: Instant, now: Instant): boolean {
+  return items.every(
+    ({ dose }) => isLogged(dose) && (dose.updatedAt ?? 0) < Math.max(watchingSince, now - UNDO_WINDOW),
+  );
+}

@@ -1,0 +1,29 @@
+import { and, eq, gt, lte } from 'drizzle-orm';
+import { hasLapsed, type Session } from '../core/dialysis/session';
+import { MAX_REMINDERS } from '../core/reminders/plan';
+import type { Instant } from '../core/time';
+import type { Db } from './database';
+import { saveRows } from './saveRows';
+import { sessions } from './schema';
+
+/** Sessions that have begun and are not yet logged, oldest first. */
+export function startedSessions(db: Db, now: Instant): Promise<Session[]> {
+  return db.select().from(sessions).where(and(eq(sessions.status, 'planned'), lte(sessions.scheduledStart, now))).orderBy(sessions.scheduledStart);
+}
+
+/** More than the cap, since a later session with a longer lead can be reminded sooner. */
+export function sessionsToRemind(db: Db, now: Instant): Promise<Session[]> {
+  return db
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.status, 'planned'), gt(sessions.scheduledStart, now), eq(sessions.reminderOn, true)))
+    .orderBy(sessions.scheduledStart)
+    .limit(2 * MAX_REMINDERS);
+}
+
+/** Applies the 24-hour rule. True when any session changed. */
+export async function markLapsedSessions(db: Db, now: Instant): Promise<boolean> {
+  const lapsed = (await startedSessions(db, now)).filter((session) => hasLapsed(session, now));
+  await saveRows(db, sessions, lapsed.map((session): Session => ({ ...session, status: 'missed', notLogged: true })));
+  return lapsed.length > 0;
+}
