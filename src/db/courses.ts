@@ -19,8 +19,17 @@ export async function loadCourses(db: Db, { now, today }: Moment): Promise<Cours
     gte(doses.localDate, addDays(today, -ZONE_SLACK_DAYS)),
     or(lte(doses.localDate, lastHeldDate(today)), ne(doses.status, 'pending')),
   );
-  const latest = db.select().from(doses).where(or(isLatest(sql`d.scheduledAt <= ${now}`), isLatest(sql`d.status = 'taken'`)));
+  const latest = db
+    .select()
+    .from(doses)
+    .where(or(isLatest(sql`d.scheduledAt <= ${now}`), isLatest(sql`d.status = 'taken'`)));
   const rows = await db.select().from(doses).where(isNear).union(latest);
-  const byMedication = groupBy(sortBy(rows, (dose) => dose.scheduledAt), (dose) => dose.medicationId);
-  return (await currentMedications(db)).map((medication) => ({ medication, doses: byMedication.get(medication.id) ?? [] }));
+  const byMedication = groupBy(
+    sortBy(rows, (dose) => dose.scheduledAt),
+    (dose) => dose.medicationId,
+  );
+  return (await currentMedications(db)).map((medication) => ({
+    medication,
+    doses: byMedication.get(medication.id) ?? [],
+  }));
 }

@@ -18,8 +18,15 @@ export function dosesById(db: Db, ids: readonly string[]): Promise<Dose[]> {
 /** The medications' doses from a date on, and any earlier ones still pending. */
 export function openDoses(db: Db, medicationIds: string[], from: LocalDate): Promise<Dose[]> {
   const mine = ofMedications(medicationIds);
-  const earlier = db.select().from(doses).where(and(mine, lt(doses.localDate, from), sql`${doses.status} = 'pending'`));
-  return db.select().from(doses).where(and(mine, gte(doses.localDate, from))).unionAll(earlier);
+  const earlier = db
+    .select()
+    .from(doses)
+    .where(and(mine, lt(doses.localDate, from), sql`${doses.status} = 'pending'`));
+  return db
+    .select()
+    .from(doses)
+    .where(and(mine, gte(doses.localDate, from)))
+    .unionAll(earlier);
 }
 
 export interface DoseEntry {
@@ -38,7 +45,12 @@ export function dosesOn(db: Db, date: LocalDate): Promise<DoseEntry[]> {
 
 /** Newest first. */
 export function pastDoses(db: Db, medicationId: string, limit: number): Promise<Dose[]> {
-  return db.select().from(doses).where(and(eq(doses.medicationId, medicationId), ne(doses.status, 'pending'))).orderBy(desc(doses.scheduledAt)).limit(limit);
+  return db
+    .select()
+    .from(doses)
+    .where(and(eq(doses.medicationId, medicationId), ne(doses.status, 'pending')))
+    .orderBy(desc(doses.scheduledAt))
+    .limit(limit);
 }
 
 export function countDoses(db: Db, { from, to }: DateRange, medicationId?: string): Promise<DoseCount[]> {
@@ -58,5 +70,9 @@ export function saveDoses(db: Db, rows: readonly Dose[]): Promise<void> {
 }
 
 export async function removeDoses(db: Db, rows: readonly Dose[]): Promise<void> {
-  for (const ids of chunks(rows.map(({ id }) => id), 500)) await db.delete(doses).where(inArray(doses.id, ids));
+  for (const ids of chunks(
+    rows.map(({ id }) => id),
+    500,
+  ))
+    await db.delete(doses).where(inArray(doses.id, ids));
 }

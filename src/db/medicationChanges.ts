@@ -11,7 +11,12 @@ async function store(db: Db, medication: Medication, moment: Moment): Promise<vo
   await updateDoses(db, [medication], moment);
 }
 
-async function change(db: Db, id: string, moment: Moment, changed: (saved: Medication) => Medication): Promise<void> {
+async function change(
+  db: Db,
+  id: string,
+  moment: Moment,
+  changed: (saved: Medication) => Medication,
+): Promise<void> {
   const saved = await findMedication(db, id);
   if (!saved) throw new Error(`No medication ${id}`);
   // The time up to now belongs to the schedule as it was.
@@ -28,7 +33,11 @@ export function editMedication(db: Db, id: string, edit: MedicationEdit, moment:
 }
 
 export function refillMedication(db: Db, id: string, quantity: number, moment: Moment): Promise<void> {
-  return change(db, id, moment, (saved) => ({ ...saved, stock: addStock(saved.stock ?? 0, quantity), stockUpdatedAt: moment.now }));
+  return change(db, id, moment, (saved) => ({
+    ...saved,
+    stock: addStock(saved.stock ?? 0, quantity),
+    stockUpdatedAt: moment.now,
+  }));
 }
 
 /** Its pending doses go and its logs stay. */

@@ -6,11 +6,18 @@ import { medications } from './schema';
 
 /** Those not deleted, by name. */
 export function currentMedications(db: Db): Promise<Medication[]> {
-  return db.select().from(medications).where(isNull(medications.deletedAt)).orderBy(sql`${medications.name} collate nocase`);
+  return db
+    .select()
+    .from(medications)
+    .where(isNull(medications.deletedAt))
+    .orderBy(sql`${medications.name} collate nocase`);
 }
 
 export function medicationsById(db: Db, ids: string[]): Promise<Medication[]> {
-  return db.select().from(medications).where(inArray(medications.id, [...new Set(ids)]));
+  return db
+    .select()
+    .from(medications)
+    .where(inArray(medications.id, [...new Set(ids)]));
 }
 
 export async function findMedication(db: Db, id: string): Promise<Medication | null> {

@@ -8,7 +8,11 @@ import { sessions } from './schema';
 
 /** Sessions that have begun and are not yet logged, oldest first. */
 export function startedSessions(db: Db, now: Instant): Promise<Session[]> {
-  return db.select().from(sessions).where(and(eq(sessions.status, 'planned'), lte(sessions.scheduledStart, now))).orderBy(sessions.scheduledStart);
+  return db
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.status, 'planned'), lte(sessions.scheduledStart, now)))
+    .orderBy(sessions.scheduledStart);
 }
 
 /** More than the cap, since a later session with a longer lead can be reminded sooner. */
@@ -16,7 +20,9 @@ export function sessionsToRemind(db: Db, now: Instant): Promise<Session[]> {
   return db
     .select()
     .from(sessions)
-    .where(and(eq(sessions.status, 'planned'), gt(sessions.scheduledStart, now), eq(sessions.reminderOn, true)))
+    .where(
+      and(eq(sessions.status, 'planned'), gt(sessions.scheduledStart, now), eq(sessions.reminderOn, true)),
+    )
     .orderBy(sessions.scheduledStart)
     .limit(2 * MAX_REMINDERS);
 }
@@ -24,6 +30,10 @@ export function sessionsToRemind(db: Db, now: Instant): Promise<Session[]> {
 /** Applies the 24-hour rule. True when any session changed. */
 export async function markLapsedSessions(db: Db, now: Instant): Promise<boolean> {
   const lapsed = (await startedSessions(db, now)).filter((session) => hasLapsed(session, now));
-  await saveRows(db, sessions, lapsed.map((session): Session => ({ ...session, status: 'missed', notLogged: true })));
+  await saveRows(
+    db,
+    sessions,
+    lapsed.map((session): Session => ({ ...session, status: 'missed', notLogged: true })),
+  );
   return lapsed.length > 0;
 }

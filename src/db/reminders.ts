@@ -9,7 +9,11 @@ export function recordedReminders(db: Db): Promise<Reminder[]> {
 }
 
 export function recordReminders(db: Db, rows: readonly Reminder[]): Promise<void> {
-  return saveRows(db, reminders, rows.map((row) => ({ ...row, notificationId: notificationIdOf(row) })));
+  return saveRows(
+    db,
+    reminders,
+    rows.map((row) => ({ ...row, notificationId: notificationIdOf(row) })),
+  );
 }
 
 export async function forgetReminders(db: Db, rows: readonly Reminder[]): Promise<void> {

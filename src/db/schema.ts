@@ -43,7 +43,9 @@ export const doses = sqliteTable(
   'doses',
   {
     id: text().primaryKey(),
-    medicationId: text().notNull().references(() => medications.id),
+    medicationId: text()
+      .notNull()
+      .references(() => medications.id),
     scheduledAt: integer().notNull(),
     localDate: text().notNull(),
     slot: text(),
@@ -61,7 +63,9 @@ export const doses = sqliteTable(
   (table) => [
     index('dosesByDate').on(table.localDate, table.status, table.medicationId),
     index('dosesByMedication').on(table.medicationId, table.scheduledAt, table.status),
-    index('pendingDoses').on(table.localDate).where(sql`status = 'pending'`),
+    index('pendingDoses')
+      .on(table.localDate)
+      .where(sql`status = 'pending'`),
   ],
 );
 
