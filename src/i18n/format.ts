@@ -63,16 +63,22 @@ export function createFormat(language: Language, device: DeviceLocale): Format {
 
   const numbers = cached((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options));
   // Dates arrive as wall-clock values, so they are printed in UTC and no zone name reaches Intl.
-  const dates = cached((options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(`${locale}-u-ca-${calendar}`, { ...options, timeZone: 'UTC' }));
+  const dates = cached(
+    (options: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(`${locale}-u-ca-${calendar}`, { ...options, timeZone: 'UTC' }),
+  );
   const number = (value: number, digits?: number): string =>
-    numbers({ minimumFractionDigits: digits ?? 0, maximumFractionDigits: digits ?? 8 }).format(Number(value.toFixed(digits ?? 8)) === 0 ? 0 : value);
+    numbers({ minimumFractionDigits: digits ?? 0, maximumFractionDigits: digits ?? 8 }).format(
+      Number(value.toFixed(digits ?? 8)) === 0 ? 0 : value,
+    );
   const leftToRight = (text: string): string => (language === 'ar' ? `\u2066${text}\u2069` : text);
 
   return {
     locale,
     week: range(7).map((index) => ((firstWeekday - 1 + index) % 7) + 1),
     number,
-    typedNumber: (value) => (value === null ? '' : numbers({ useGrouping: false, maximumFractionDigits: 8 }).format(value)),
+    typedNumber: (value) =>
+      value === null ? '' : numbers({ useGrouping: false, maximumFractionDigits: 8 }).format(value),
     signed(value, digits = 0) {
       const size = number(Math.abs(value), digits);
       return size === number(0, digits) ? size : leftToRight(`${value > 0 ? '+' : '−'}${size}`);
@@ -80,9 +86,17 @@ export function createFormat(language: Language, device: DeviceLocale): Format {
     percent: (value) => (value === null ? NO_VALUE : numbers({ style: 'percent' }).format(value / 100)),
     pressure: (systolic, diastolic) => leftToRight(`${number(systolic, 0)}/${number(diastolic, 0)}`),
     date: (date, style = 'medium') => dates(DATE_STYLES[style]).format(new Date(date)),
-    month: (month, style = 'long') => dates({ month: style, year: style === 'long' ? 'numeric' : undefined }).format(new Date(`${month}-01`)),
-    weekday: (isoWeekday, style = 'short') => dates({ weekday: style }).format(new Date(addDays(A_SUNDAY, isoWeekday))),
-    time: (time) => dates({ hour: 'numeric', minute: '2-digit', hourCycle }).format(new Date(`${A_SUNDAY}T${time}:00Z`)).replace(/\s/g, '\u00a0'),
-    list: (items) => items.map((item) => (language === 'ar' ? `\u200f\u2068${item}\u2069` : item)).join(LIST_MARKS[language] ?? ', '),
+    month: (month, style = 'long') =>
+      dates({ month: style, year: style === 'long' ? 'numeric' : undefined }).format(new Date(`${month}-01`)),
+    weekday: (isoWeekday, style = 'short') =>
+      dates({ weekday: style }).format(new Date(addDays(A_SUNDAY, isoWeekday))),
+    time: (time) =>
+      dates({ hour: 'numeric', minute: '2-digit', hourCycle })
+        .format(new Date(`${A_SUNDAY}T${time}:00Z`))
+        .replace(/\s/g, '\u00a0'),
+    list: (items) =>
+      items
+        .map((item) => (language === 'ar' ? `\u200f\u2068${item}\u2069` : item))
+        .join(LIST_MARKS[language] ?? ', '),
   };
 }

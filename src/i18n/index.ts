@@ -5,4 +5,12 @@ export { problemText } from './problems';
 export { readDate, readTime, typedDate, uses24Hours } from './typedDates';
 export type { Wording } from './wording';
 export { WordingProvider, useWording } from './WordingProvider';
-export { amountText, cycleText, doseLine, formText, medicationTitle, scheduleText } from './medicationText';
+export {
+  amountText,
+  cycleText,
+  doseLine,
+  formText,
+  medicationTitle,
+  scheduleSpanText,
+  scheduleText,
+} from './medicationText';

@@ -9,16 +9,38 @@ export interface DeviceLocale {
 }
 
 export const LANGUAGE_NAMES: Record<Language, string> = {
-  vi: 'Tiếng Việt', en: 'English', es: 'Español', fr: 'Français', de: 'Deutsch', pt: 'Português',
-  zh: '中文', ja: '日本語', ko: '한국어', id: 'Bahasa Indonesia', ar: 'العربية', th: 'ไทย',
+  vi: 'Tiếng Việt',
+  en: 'English',
+  es: 'Español',
+  fr: 'Français',
+  de: 'Deutsch',
+  pt: 'Português',
+  zh: '中文',
+  ja: '日本語',
+  ko: '한국어',
+  id: 'Bahasa Indonesia',
+  ar: 'العربية',
+  th: 'ไทย',
 };
 
 const HOME_REGION: Record<Language, string> = {
-  vi: 'VN', en: 'US', es: 'ES', fr: 'FR', de: 'DE', pt: 'BR', zh: 'CN', ja: 'JP', ko: 'KR', id: 'ID', ar: 'AE', th: 'TH',
+  vi: 'VN',
+  en: 'US',
+  es: 'ES',
+  fr: 'FR',
+  de: 'DE',
+  pt: 'BR',
+  zh: 'CN',
+  ja: 'JP',
+  ko: 'KR',
+  id: 'ID',
+  ar: 'AE',
+  th: 'TH',
 };
 
 // From CLDR's week data. Every other region starts on Monday.
-const SUNDAY_FIRST = 'AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN JM JP KE KH KR LA MH MM MO MT MX MZ NI NP PA PE PH PK PR PT PY SA SG SV TH TT TW UM US VE VI WS YE ZA ZW';
+const SUNDAY_FIRST =
+  'AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN JM JP KE KH KR LA MH MM MO MT MX MZ NI NP PA PE PH PK PR PT PY SA SG SV TH TT TW UM US VE VI WS YE ZA ZW';
 const SATURDAY_FIRST = 'AF BH DJ DZ EG IQ IR JO KW LY OM QA SD SY';
 
 export function deviceLanguage({ tags }: DeviceLocale): Language {

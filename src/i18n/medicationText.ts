@@ -6,7 +6,9 @@ type Named = Pick<Medication, 'name' | 'strength' | 'unit'>;
 
 /** "Estradiol 2 mg". */
 export function medicationTitle({ name, strength, unit }: Named, { t }: Wording): string {
-  return strength === null ? name : t('medication.nameAndStrength', { name, strength: t(`strength.${unit}`, { value: strength }) });
+  return strength === null
+    ? name
+    : t('medication.nameAndStrength', { name, strength: t(`strength.${unit}`, { value: strength }) });
 }
 
 /** "2 tablets", or a bare count when there is no unit. */
@@ -34,13 +36,18 @@ export function scheduleText(schedule: Omit<Schedule, 'anchorAt'>, { t, format }
     case 'everyNDays': {
       const days = schedule.intervalDays ?? 1;
       if (days === 1) return t('schedule.daily', { times });
-      return days > 7 && days % 7 === 0 ? t('schedule.everyWeeks', { count: days / 7, times }) : t('schedule.everyDays', { count: days, times });
+      return days > 7 && days % 7 === 0
+        ? t('schedule.everyWeeks', { count: days / 7, times })
+        : t('schedule.everyDays', { count: days, times });
     }
     case 'everyNHours':
       return t('schedule.everyHours', { count: schedule.intervalHours ?? 1 });
     case 'weekly': {
       const days = format.week.filter((day) => schedule.weekdays?.includes(day));
-      return t('schedule.weekly', { days: format.list(days.map((day) => format.weekday(day, 'long'))), times });
+      return t('schedule.weekly', {
+        days: format.list(days.map((day) => format.weekday(day, 'long'))),
+        times,
+      });
     }
     case 'cycle':
       return t('schedule.cycle', {
@@ -52,5 +59,15 @@ export function scheduleText(schedule: Omit<Schedule, 'anchorAt'>, { t, format }
 }
 
 export function cycleText(place: CyclePlace, { t }: Wording): string {
-  return place.phase === 'on' ? t('schedule.cycleDay', { day: place.day, total: place.of }) : t('schedule.cycleBreak', { count: place.daysLeft });
+  return place.phase === 'on'
+    ? t('schedule.cycleDay', { day: place.day, total: place.of })
+    : t('schedule.cycleBreak', { count: place.daysLeft });
+}
+
+export function scheduleSpanText(
+  { startDate, endDate }: Pick<Schedule, 'startDate' | 'endDate'>,
+  { t, format }: Wording,
+): string {
+  const from = format.date(startDate);
+  return endDate ? t('schedule.fromTo', { from, to: format.date(endDate) }) : t('schedule.from', { from });
 }

@@ -25,10 +25,17 @@ export function readDate(text: string, format: Format): LocalDate | null {
 
   const order = parts[0]?.length === 4 ? ['2033', '11', '22'] : sample;
   const year = parts[order.findIndex((part) => part.length === 4)] ?? '';
-  return makeDate(fullYear(year, !sample.includes('2033')), Number(parts[order.indexOf('11')]), Number(parts[order.indexOf('22')]));
+  return makeDate(
+    fullYear(year, !sample.includes('2033')),
+    Number(parts[order.indexOf('11')]),
+    Number(parts[order.indexOf('22')]),
+  );
 }
 
-const lettersOf = (text: string): string => plainDigits(text).toLowerCase().replace(/[\d\s:.]/g, '');
+const lettersOf = (text: string): string =>
+  plainDigits(text)
+    .toLowerCase()
+    .replace(/[\d\s:.]/g, '');
 const HOUR_WORDS = /^(|h|g|uhr|giờ|น|時|時分|点|点分|시|시분)$/;
 
 export function uses24Hours(format: Format): boolean {
