@@ -18,7 +18,9 @@ function View({ mode, label, value, locale, uses24Hours, dark, onChange, onCance
       is24Hour={uses24Hours}
       themeVariant={dark ? 'dark' : 'light'}
       value={new Date(isDate ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`)}
-      onValueChange={(_event, date) => onChange(isDate ? date.toISOString().slice(0, 10) : date.toISOString().slice(11, 16))}
+      onValueChange={(_event, date) =>
+        onChange(isDate ? date.toISOString().slice(0, 10) : date.toISOString().slice(11, 16))
+      }
       onDismiss={onCancel}
     />
   );

@@ -2,7 +2,15 @@ import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { notificationIdOf } from '../../core/reminders/reminder';
-import { BUTTON_SETS, DENIED, REMINDER_BUTTONS, type NotificationCenter, type Permission, type ReminderResponse, type ReminderScheduler } from './reminders';
+import {
+  BUTTON_SETS,
+  DENIED,
+  REMINDER_BUTTONS,
+  type NotificationCenter,
+  type Permission,
+  type ReminderResponse,
+  type ReminderScheduler,
+} from './reminders';
 
 const CHANNEL = 'reminders';
 const ANDROID_14 = 34;
@@ -15,7 +23,10 @@ async function permission(): Promise<Permission> {
   return status === Notifications.PermissionStatus.UNDETERMINED ? 'notAsked' : 'denied';
 }
 
-export function toReminderResponse({ notification, actionIdentifier }: Notifications.NotificationResponse): ReminderResponse {
+export function toReminderResponse({
+  notification,
+  actionIdentifier,
+}: Notifications.NotificationResponse): ReminderResponse {
   const action = REMINDER_BUTTONS.find((button) => button === actionIdentifier) ?? 'open';
   return { notificationId: notification.request.identifier, action };
 }
@@ -25,8 +36,18 @@ export const phoneScheduler: ReminderScheduler = {
     if ((await permission()) !== 'granted') return DENIED;
     return Notifications.scheduleNotificationAsync({
       identifier: notificationIdOf({ targetType, targetId, fireAt }),
-      content: { title, body, sound: true, interruptionLevel: 'timeSensitive', ...(buttons && { categoryIdentifier: buttons }) },
-      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: Math.max(fireAt, Date.now() + MARGIN_MS), channelId: CHANNEL },
+      content: {
+        title,
+        body,
+        sound: true,
+        interruptionLevel: 'timeSensitive',
+        ...(buttons && { categoryIdentifier: buttons }),
+      },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: Math.max(fireAt, Date.now() + MARGIN_MS),
+        channelId: CHANNEL,
+      },
     });
   },
   async cancel(notificationId) {
@@ -51,7 +72,11 @@ export const phoneNotifications: NotificationCenter = {
       : null,
   async setLabels(labels) {
     if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync(CHANNEL, { name: labels.channel, importance: Notifications.AndroidImportance.HIGH, enableVibrate: true });
+      await Notifications.setNotificationChannelAsync(CHANNEL, {
+        name: labels.channel,
+        importance: Notifications.AndroidImportance.HIGH,
+        enableVibrate: true,
+      });
     }
     // iOS runs no task for a button, so there it has to open the app.
     const options = { opensAppToForeground: Platform.OS === 'ios' };
@@ -73,6 +98,11 @@ export const phoneNotifications: NotificationCenter = {
 
 export function showRemindersInForeground(): void {
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
   });
 }

@@ -16,7 +16,12 @@ export const DENIED = 'denied';
 
 export interface ReminderScheduler {
   /** Gives the notification's id, or `DENIED`. Scheduling the same reminder again replaces it. */
-  schedule(targetType: ReminderTarget, targetId: string, fireAt: Instant, text: ReminderText): Promise<string>;
+  schedule(
+    targetType: ReminderTarget,
+    targetId: string,
+    fireAt: Instant,
+    text: ReminderText,
+  ): Promise<string>;
   /** Removes it, delivered or not. */
   cancel(notificationId: string): Promise<void>;
   cancelAll(): Promise<void>;

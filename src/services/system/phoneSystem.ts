@@ -9,10 +9,13 @@ export const phoneClock: Clock = {
   // Read anew each time: Hermes can keep the old zone while the app stays alive.
   zone: () => getCalendars()[0].timeZone ?? 'UTC',
   onMinute(listener) {
-    setTimeout(() => {
-      phoneClock.onMinute(listener);
-      listener();
-    }, MINUTE - (Date.now() % MINUTE));
+    setTimeout(
+      () => {
+        phoneClock.onMinute(listener);
+        listener();
+      },
+      MINUTE - (Date.now() % MINUTE),
+    );
   },
 };
 
