@@ -13,7 +13,9 @@ export function useColors(): Colors {
 }
 
 /** Makes a hook that gives these styles in the current theme. */
-export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Colors, dark: boolean) => Styles): () => Styles {
+export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors, dark: boolean) => Styles,
+): () => Styles {
   const sheets = new Map<boolean, Styles>();
   const sheetFor = (dark: boolean): Styles => {
     const sheet = sheets.get(dark) ?? StyleSheet.create(build(dark ? DARK : LIGHT, dark));

@@ -15,14 +15,28 @@ interface Props {
 }
 
 /** A tinted note. Children, such as a compact button, sit at its end and drop below when short of room. */
-export function Banner({ tone = 'accent', icon: Icon = Info, title, body, children }: PropsWithChildren<Props>): ReactNode {
+export function Banner({
+  tone = 'accent',
+  icon: Icon = Info,
+  title,
+  body,
+  children,
+}: PropsWithChildren<Props>): ReactNode {
   const colors = useColors();
   return (
-    <Row wrap role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <Row
+      wrap
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}
+    >
       <Row align="start" style={styles.message}>
         <Icon size={20} color={colors[tone]} />
         <Column gap="none" fill>
-          {title ? <Text size="caption" weight="bold">{title}</Text> : null}
+          {title ? (
+            <Text size="caption" weight="bold">
+              {title}
+            </Text>
+          ) : null}
           <Text size="caption">{body}</Text>
         </Column>
       </Row>

@@ -23,18 +23,38 @@ interface Props extends TapProps {
   grow?: boolean;
 }
 
-export function Button({ kind = 'primary', icon: Icon, label, spoken, compact, grow, style, ...rest }: Props): ReactNode {
+export function Button({
+  kind = 'primary',
+  icon: Icon,
+  label,
+  spoken,
+  compact,
+  grow,
+  style,
+  ...rest
+}: Props): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <Tap {...rest} label={spoken ?? label} style={[styles.pill, compact ? styles.compact : styles.full, styles[kind], grow && styles.grow, style]}>
+    <Tap
+      {...rest}
+      label={spoken ?? label}
+      style={[styles.pill, compact ? styles.compact : styles.full, styles[kind], grow && styles.grow, style]}
+    >
       {Icon && <Icon size={18} color={colors[INK[kind]]} strokeWidth={2.4} />}
-      <Text size={compact ? 'caption' : 'body'} weight="bold" color={INK[kind]} center>{label}</Text>
+      <Text size={compact ? 'caption' : 'body'} weight="bold" color={INK[kind]} center>
+        {label}
+      </Text>
     </Tap>
   );
 }
 
-export function IconButton({ kind = 'tinted', icon: Icon, style, ...rest }: TapProps & { kind?: Props['kind']; icon: LucideIcon }): ReactNode {
+export function IconButton({
+  kind = 'tinted',
+  icon: Icon,
+  style,
+  ...rest
+}: TapProps & { kind?: Props['kind']; icon: LucideIcon }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -45,7 +65,14 @@ export function IconButton({ kind = 'tinted', icon: Icon, style, ...rest }: TapP
 }
 
 const useStyles = themed((colors) => ({
-  pill: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, borderRadius: corner.pill, maxWidth: '100%' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: corner.pill,
+    maxWidth: '100%',
+  },
   full: { minHeight: 50, paddingHorizontal: space.lg, paddingVertical: space.sm },
   compact: { minWidth: TARGET, paddingHorizontal: 14, paddingVertical: space.xs },
   round: { width: TARGET, height: TARGET },

@@ -24,13 +24,25 @@ interface HeadingProps {
 }
 
 /** A card's first row. Children sit at its end. */
-export function CardHeading({ icon, tone, title, subtitle, children }: PropsWithChildren<HeadingProps>): ReactNode {
+export function CardHeading({
+  icon,
+  tone,
+  title,
+  subtitle,
+  children,
+}: PropsWithChildren<HeadingProps>): ReactNode {
   return (
     <Row style={useStyles().heading}>
       {icon && <IconTile icon={icon} tone={tone} size={36} />}
       <Column gap="none" fill>
-        <Text role="heading" size="heading">{title}</Text>
-        {subtitle ? <Text size="caption" color="muted">{subtitle}</Text> : null}
+        <Text role="heading" size="heading">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text size="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
       </Column>
       {children}
     </Row>
@@ -43,7 +55,9 @@ const useStyles = themed((colors, dark) => ({
     borderRadius: corner.card,
     padding: space.md,
     gap: space.md,
-    ...(dark ? { borderWidth: 1, borderColor: colors.hairline } : { boxShadow: '0 4px 16px rgba(12, 74, 110, 0.08)' }),
+    ...(dark
+      ? { borderWidth: 1, borderColor: colors.hairline }
+      : { boxShadow: '0 4px 16px rgba(12, 74, 110, 0.08)' }),
   },
   heading: { gap: 12 },
 }));

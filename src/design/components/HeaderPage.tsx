@@ -17,14 +17,25 @@ function Mark(): ReactNode {
     <Svg aria-hidden width={64} height={64} viewBox="0 0 100 100">
       <Path d={MARK.moon} fill={MARK.moonColor} />
       {MARK.waves.map((wave, index) => (
-        <Path key={wave} d={wave} fill="none" stroke={MARK.waveColors[index]} strokeWidth={MARK.strokeWidth} strokeLinecap="round" />
+        <Path
+          key={wave}
+          d={wave}
+          fill="none"
+          stroke={MARK.waveColors[index]}
+          strokeWidth={MARK.strokeWidth}
+          strokeLinecap="round"
+        />
       ))}
     </Svg>
   );
 }
 
 /** A page that opens on the sea-blue header, which fades into the page behind the first cards. */
-export function HeaderPage({ title, subtitle, children }: PropsWithChildren<{ title: string; subtitle: string }>): ReactNode {
+export function HeaderPage({
+  title,
+  subtitle,
+  children,
+}: PropsWithChildren<{ title: string; subtitle: string }>): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
@@ -35,7 +46,9 @@ export function HeaderPage({ title, subtitle, children }: PropsWithChildren<{ ti
       <ScrollView style={styles.page} keyboardShouldPersistTaps="handled">
         <Row style={styles.header}>
           <Column gap="none" fill>
-            <Text role="heading" size="display" color="onHeader" maxFontSizeMultiplier={1.4}>{title}</Text>
+            <Text role="heading" size="display" color="onHeader" maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
             <Text color="onHeader">{subtitle}</Text>
           </Column>
           <Mark />

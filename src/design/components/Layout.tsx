@@ -15,8 +15,29 @@ export function Column({ gap = 'sm', align = 'stretch', fill, style, ...rest }: 
   return <View {...rest} style={[styles[gap], styles[align], fill && styles.fill, style]} />;
 }
 
-export function Row({ gap = 'sm', align = 'center', fill, wrap, spread, style, ...rest }: Props & { wrap?: boolean; spread?: boolean }): ReactNode {
-  return <View {...rest} style={[styles.row, styles[gap], styles[align], fill && styles.fill, wrap && styles.wrap, spread && styles.spread, style]} />;
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  fill,
+  wrap,
+  spread,
+  style,
+  ...rest
+}: Props & { wrap?: boolean; spread?: boolean }): ReactNode {
+  return (
+    <View
+      {...rest}
+      style={[
+        styles.row,
+        styles[gap],
+        styles[align],
+        fill && styles.fill,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        style,
+      ]}
+    />
+  );
 }
 
 export function Divider(): ReactNode {

@@ -23,8 +23,14 @@ export function LinkRow({ icon, tone, title, subtitle, onPress }: Props): ReactN
     <Tap label={subtitle ? `${title}, ${subtitle}` : title} onPress={onPress} style={styles.row}>
       <IconTile icon={icon} tone={tone} />
       <Column gap="none" fill>
-        <Text weight="bold" color={tone === 'danger' ? tone : 'text'}>{title}</Text>
-        {subtitle ? <Text size="caption" color="muted">{subtitle}</Text> : null}
+        <Text weight="bold" color={tone === 'danger' ? tone : 'text'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text size="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
       </Column>
       <Forward size={20} color={useColors().muted} />
     </Tap>

@@ -17,9 +17,21 @@ export function MonthStepper({ month, last, onChange }: Props): ReactNode {
   const { Back, Forward } = useArrows();
   return (
     <Row spread>
-      <IconButton icon={Back} label={t('common.previousMonth')} disabled={month <= monthOf(SUPPORTED_DATES.from)} onPress={() => onChange(addMonths(month, -1))} />
-      <Text role="heading" aria-live="polite" size="heading" center>{format.month(month)}</Text>
-      <IconButton icon={Forward} label={t('common.nextMonth')} disabled={month >= (last ?? monthOf(SUPPORTED_DATES.to))} onPress={() => onChange(addMonths(month, 1))} />
+      <IconButton
+        icon={Back}
+        label={t('common.previousMonth')}
+        disabled={month <= monthOf(SUPPORTED_DATES.from)}
+        onPress={() => onChange(addMonths(month, -1))}
+      />
+      <Text role="heading" aria-live="polite" size="heading" center>
+        {format.month(month)}
+      </Text>
+      <IconButton
+        icon={Forward}
+        label={t('common.nextMonth')}
+        disabled={month >= (last ?? monthOf(SUPPORTED_DATES.to))}
+        onPress={() => onChange(addMonths(month, 1))}
+      />
     </Row>
   );
 }

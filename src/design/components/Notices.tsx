@@ -65,11 +65,17 @@ export function NoticeOutlet({ failuresOnly }: { failuresOnly?: boolean }): Reac
   const Icon = failed ? CircleAlert : CircleCheck;
   return (
     <View aria-live={Platform.select({ web: 'polite' })} style={[styles.outlet, { top: top + space.sm }]}>
-      {notice?.kind === 'announce' && <Text aria-hidden={Platform.OS !== 'web'} style={styles.unseen}>{notice.text}</Text>}
+      {notice?.kind === 'announce' && (
+        <Text aria-hidden={Platform.OS !== 'web'} style={styles.unseen}>
+          {notice.text}
+        </Text>
+      )}
       {notice && notice.kind !== 'announce' && (
         <FadeIn style={styles.toast}>
           <Icon size={20} color={failed ? colors.danger : colors.good} />
-          <Text size="caption" weight="bold">{notice.text}</Text>
+          <Text size="caption" weight="bold">
+            {notice.text}
+          </Text>
         </FadeIn>
       )}
     </View>
@@ -77,7 +83,25 @@ export function NoticeOutlet({ failuresOnly }: { failuresOnly?: boolean }): Reac
 }
 
 const useStyles = themed((colors) => ({
-  outlet: { position: 'absolute', start: space.md, end: space.md, alignItems: 'center', pointerEvents: 'none' },
+  outlet: {
+    position: 'absolute',
+    start: space.md,
+    end: space.md,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   unseen: { width: 1, height: 1, overflow: 'hidden', opacity: 0 },
-  toast: { flexDirection: 'row', alignItems: 'center', gap: space.sm, width: '100%', maxWidth: MAX_SHEET_WIDTH, padding: space.md, borderRadius: 18, borderWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card, boxShadow: '0 8px 24px rgba(0, 0, 0, 0.25)' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    width: '100%',
+    maxWidth: MAX_SHEET_WIDTH,
+    padding: space.md,
+    borderRadius: 18,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+    boxShadow: '0 8px 24px rgba(0, 0, 0, 0.25)',
+  },
 }));

@@ -23,7 +23,16 @@ interface Props {
   scrollRef?: Ref<ScrollView>;
 }
 
-export function Page({ title, subtitle, onBack, actions, footer, scroll = true, scrollRef, children }: PropsWithChildren<Props>): ReactNode {
+export function Page({
+  title,
+  subtitle,
+  onBack,
+  actions,
+  footer,
+  scroll = true,
+  scrollRef,
+  children,
+}: PropsWithChildren<Props>): ReactNode {
   const { t } = useWording();
   const styles = useStyles();
   const { Back } = useArrows();
@@ -33,17 +42,33 @@ export function Page({ title, subtitle, onBack, actions, footer, scroll = true, 
       <Row style={styles.header}>
         {onBack && <IconButton icon={Back} label={t('common.back')} onPress={onBack} />}
         <Column gap="none" fill>
-          <Text role="heading" size={onBack ? 'title' : 'display'} weight="bold" maxFontSizeMultiplier={1.4} numberOfLines={3}>{title}</Text>
-          {subtitle ? <Text size="caption" color="muted" maxFontSizeMultiplier={1.4}>{subtitle}</Text> : null}
+          <Text
+            role="heading"
+            size={onBack ? 'title' : 'display'}
+            weight="bold"
+            maxFontSizeMultiplier={1.4}
+            numberOfLines={3}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text size="caption" color="muted" maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </Text>
+          ) : null}
         </Column>
         {actions}
       </Row>
       {scroll ? (
         <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled">
-          <FadeIn style={[styles.body, { paddingBottom: space.lg + (footer ? 0 : bottom) }]}>{children}</FadeIn>
+          <FadeIn style={[styles.body, { paddingBottom: space.lg + (footer ? 0 : bottom) }]}>
+            {children}
+          </FadeIn>
         </ScrollView>
       ) : (
-        <Column gap="none" fill>{children}</Column>
+        <Column gap="none" fill>
+          {children}
+        </Column>
       )}
       {footer ? <View style={[styles.footer, { paddingBottom: 12 + bottom }]}>{footer}</View> : null}
     </KeyboardAvoidingView>
@@ -52,7 +77,20 @@ export function Page({ title, subtitle, onBack, actions, footer, scroll = true, 
 
 const useStyles = themed((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  header: { minHeight: TARGET + space.lg, paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.sm, gap: 12 },
+  header: {
+    minHeight: TARGET + space.lg,
+    paddingHorizontal: space.md,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+    gap: 12,
+  },
   body: { padding: space.md, paddingTop: space.sm, gap: space.md },
-  footer: { paddingHorizontal: space.md, paddingTop: 12, gap: space.sm, backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.hairline },
+  footer: {
+    paddingHorizontal: space.md,
+    paddingTop: 12,
+    gap: space.sm,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
 }));

@@ -17,9 +17,20 @@ export function Ring({ percent, size = 112 }: { percent: number | null; size?: n
     <View style={[styles.ring, { width: size, height: size }]}>
       <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
         <Circle cx={50} cy={50} r={RADIUS} fill="none" stroke={colors.accentTint} strokeWidth={10} />
-        {percent ? <Path d={FROM_THE_TOP} fill="none" stroke={colors.accent} strokeWidth={10} strokeLinecap="round" strokeDasharray={[(LENGTH * percent) / 100, LENGTH]} /> : null}
+        {percent ? (
+          <Path
+            d={FROM_THE_TOP}
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={10}
+            strokeLinecap="round"
+            strokeDasharray={[(LENGTH * percent) / 100, LENGTH]}
+          />
+        ) : null}
       </Svg>
-      <Text size={size >= 100 ? 'title' : 'heading'} weight="bold" maxFontSizeMultiplier={1.2}>{format.percent(percent)}</Text>
+      <Text size={size >= 100 ? 'title' : 'heading'} weight="bold" maxFontSizeMultiplier={1.2}>
+        {format.percent(percent)}
+      </Text>
     </View>
   );
 }

@@ -22,16 +22,27 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<Props>): R
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <Direction style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={[styles.dock, { paddingTop: top + space.lg }]}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <FadeIn style={styles.sheet}>
             <Row spread style={styles.top}>
-              <Text role="heading" size="title">{title}</Text>
+              <Text role="heading" size="title">
+                {title}
+              </Text>
               <IconButton icon={X} label={t('common.close')} onPress={onClose} />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.body, { paddingBottom: bottom + space.lg }]}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.body, { paddingBottom: bottom + space.lg }]}
+            >
               {children}
             </ScrollView>
           </FadeIn>
@@ -50,7 +61,15 @@ interface ConfirmProps extends Props {
   onConfirm(): unknown;
 }
 
-export function ConfirmSheet({ title, body, confirmLabel, cancelLabel, danger, onConfirm, onClose }: ConfirmProps): ReactNode {
+export function ConfirmSheet({
+  title,
+  body,
+  confirmLabel,
+  cancelLabel,
+  danger,
+  onConfirm,
+  onClose,
+}: ConfirmProps): ReactNode {
   const { t } = useWording();
   return (
     <Sheet title={title} onClose={onClose}>
@@ -66,7 +85,14 @@ export function ConfirmSheet({ title, body, confirmLabel, cancelLabel, danger, o
 const useStyles = themed((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   dock: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
-  sheet: { flexShrink: 1, width: '100%', maxWidth: MAX_SHEET_WIDTH, backgroundColor: colors.card, borderTopStartRadius: corner.card, borderTopEndRadius: corner.card },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_SHEET_WIDTH,
+    backgroundColor: colors.card,
+    borderTopStartRadius: corner.card,
+    borderTopEndRadius: corner.card,
+  },
   top: { padding: space.md, paddingStart: space.lg, paddingBottom: space.sm },
   body: { paddingHorizontal: space.lg, gap: space.md },
 }));

@@ -9,10 +9,17 @@ import { Direction } from './Layout';
 import { NoticesProvider } from './Notices';
 
 // Without first metrics the provider draws nothing until it has measured.
-const NO_INSETS = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, bottom: 0, left: 0, right: 0 } };
+const NO_INSETS = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, bottom: 0, left: 0, right: 0 },
+};
 
 /** What every screen stands on: language, direction, theme, safe area, gestures and notices. */
-export function Stage({ wording, appearance, children }: PropsWithChildren<{ wording: Wording; appearance: Appearance }>): ReactNode {
+export function Stage({
+  wording,
+  appearance,
+  children,
+}: PropsWithChildren<{ wording: Wording; appearance: Appearance }>): ReactNode {
   const system = useColorScheme();
   return (
     <WordingProvider wording={wording}>

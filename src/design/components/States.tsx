@@ -13,13 +13,26 @@ import { Column } from './Layout';
 import { Text } from './Text';
 
 /** Says why there is nothing here. Children are the buttons for what to do next. */
-export function EmptyNotice({ icon, title, body, children }: PropsWithChildren<{ icon: LucideIcon; title: string; body?: string }>): ReactNode {
+export function EmptyNotice({
+  icon,
+  title,
+  body,
+  children,
+}: PropsWithChildren<{ icon: LucideIcon; title: string; body?: string }>): ReactNode {
   return (
     <Card style={useStyles().roomy}>
-      <Column align="center"><IconTile icon={icon} size={64} /></Column>
+      <Column align="center">
+        <IconTile icon={icon} size={64} />
+      </Column>
       <Column gap="xs">
-        <Text size="heading" center>{title}</Text>
-        {body ? <Text color="muted" center>{body}</Text> : null}
+        <Text size="heading" center>
+          {title}
+        </Text>
+        {body ? (
+          <Text color="muted" center>
+            {body}
+          </Text>
+        ) : null}
       </Column>
       {children ? <Column>{children}</Column> : null}
     </Card>
@@ -39,7 +52,13 @@ function Placeholder(): ReactNode {
 }
 
 /** Shows a query's loading or error state, and otherwise its data through `children`. */
-export function Loaded<Data>({ query, children }: { query: UseQueryResult<Data>; children(data: Data): ReactNode }): ReactNode {
+export function Loaded<Data>({
+  query,
+  children,
+}: {
+  query: UseQueryResult<Data>;
+  children(data: Data): ReactNode;
+}): ReactNode {
   const { t } = useWording();
   if (query.isError) {
     return (

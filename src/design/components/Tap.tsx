@@ -1,5 +1,12 @@
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useRef, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { TARGET } from '../tokens';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
@@ -8,6 +15,7 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'onPress' | 'ch
   /** While a returned promise is open, further taps are ignored. */
   onPress(): unknown;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 /** The base of everything that can be pressed. */

@@ -14,13 +14,23 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
-const USUAL_WEIGHT: Partial<Record<TextSize, Weight>> = { display: 'bold', title: 'semibold', heading: 'bold' };
+const USUAL_WEIGHT: Partial<Record<TextSize, Weight>> = {
+  display: 'bold',
+  title: 'semibold',
+  heading: 'bold',
+};
 
 export function Text({ size = 'body', weight, color = 'text', center, style, ...rest }: Props): ReactNode {
   const { language } = useWording();
   const styles = useStyles();
   const type = typeStyle(size, weight ?? USUAL_WEIGHT[size] ?? 'regular', language);
-  return <NativeText maxFontSizeMultiplier={2} {...rest} style={[type, styles.base, styles[color], center && styles.center, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...rest}
+      style={[type, styles.base, styles[color], center && styles.center, style]}
+    />
+  );
 }
 
 const useStyles = themed((colors) => ({

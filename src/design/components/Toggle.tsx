@@ -18,7 +18,11 @@ function Words({ label, hint }: Pick<ToggleProps, 'label' | 'hint'>): ReactNode 
   return (
     <Column gap="none" fill>
       <Text weight="semibold">{label}</Text>
-      {hint ? <Text size="caption" color="muted">{hint}</Text> : null}
+      {hint ? (
+        <Text size="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
     </Column>
   );
 }
@@ -27,7 +31,14 @@ function Words({ label, hint }: Pick<ToggleProps, 'label' | 'hint'>): ReactNode 
 export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactNode {
   const styles = useStyles();
   return (
-    <Tap role="switch" aria-checked={value} label={label} accessibilityHint={hint} onPress={() => onChange(!value)} style={styles.row}>
+    <Tap
+      role="switch"
+      aria-checked={value}
+      label={label}
+      accessibilityHint={hint}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <Words label={label} hint={hint} />
       <View style={[styles.track, value && styles.trackOn]}>
         <View style={styles.thumb} />
@@ -40,8 +51,17 @@ export function Checkbox({ label, hint, value, onChange }: ToggleProps): ReactNo
   const styles = useStyles();
   const colors = useColors();
   return (
-    <Tap role="checkbox" aria-checked={value} label={label} accessibilityHint={hint} onPress={() => onChange(!value)} style={styles.row}>
-      <View style={[styles.box, value && styles.boxOn]}>{value && <Check size={18} strokeWidth={3} color={colors.onAccent} />}</View>
+    <Tap
+      role="checkbox"
+      aria-checked={value}
+      label={label}
+      accessibilityHint={hint}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <View style={[styles.box, value && styles.boxOn]}>
+        {value && <Check size={18} strokeWidth={3} color={colors.onAccent} />}
+      </View>
       <Words label={label} hint={hint} />
     </Tap>
   );
@@ -49,9 +69,23 @@ export function Checkbox({ label, hint, value, onChange }: ToggleProps): ReactNo
 
 const useStyles = themed((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  track: { width: 52, padding: 4, borderRadius: corner.pill, backgroundColor: colors.border, alignItems: 'flex-start' },
+  track: {
+    width: 52,
+    padding: 4,
+    borderRadius: corner.pill,
+    backgroundColor: colors.border,
+    alignItems: 'flex-start',
+  },
   trackOn: { backgroundColor: colors.accent, alignItems: 'flex-end' },
   thumb: { width: 24, height: 24, borderRadius: corner.pill, backgroundColor: colors.card },
-  box: { width: 26, height: 26, borderRadius: 8, borderWidth: 2, borderColor: colors.border, alignItems: 'center', justifyContent: 'center' },
+  box: {
+    width: 26,
+    height: 26,
+    borderRadius: 8,
+    borderWidth: 2,
+    borderColor: colors.border,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   boxOn: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));

@@ -5,5 +5,7 @@ import { useWording } from '../../i18n';
 
 /** Chevrons that follow the reading direction. */
 export function useArrows(): { Back: LucideIcon; Forward: LucideIcon } {
-  return useWording().rtl ? { Back: ChevronRight, Forward: ChevronLeft } : { Back: ChevronLeft, Forward: ChevronRight };
+  return useWording().rtl
+    ? { Back: ChevronRight, Forward: ChevronLeft }
+    : { Back: ChevronLeft, Forward: ChevronRight };
 }

@@ -12,13 +12,29 @@ export interface LabelledProps {
 }
 
 /** A field's frame: the label above, and the error or hint below. */
-export function Labelled({ label, hint, error, half, children }: PropsWithChildren<LabelledProps>): ReactNode {
+export function Labelled({
+  label,
+  hint,
+  error,
+  half,
+  children,
+}: PropsWithChildren<LabelledProps>): ReactNode {
   return (
     <Column style={[styles.field, half && styles.half]}>
-      <Text size="caption" weight="semibold" color="muted">{label}</Text>
+      <Text size="caption" weight="semibold" color="muted">
+        {label}
+      </Text>
       {children}
-      {error ? <Text role="alert" size="caption" weight="semibold" color="danger">{error}</Text> : null}
-      {hint && !error ? <Text size="caption" color="muted">{hint}</Text> : null}
+      {error ? (
+        <Text role="alert" size="caption" weight="semibold" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text size="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
     </Column>
   );
 }

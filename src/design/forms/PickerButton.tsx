@@ -10,7 +10,12 @@ import { useDark } from '../theme';
 export const PickerContext = createContext<Picker | null>(null);
 
 /** Opens the system's date or time picker. */
-export function PickerButton({ mode, label, value, onChange }: Pick<PickerProps, 'mode' | 'label' | 'value' | 'onChange'>): ReactNode {
+export function PickerButton({
+  mode,
+  label,
+  value,
+  onChange,
+}: Pick<PickerProps, 'mode' | 'label' | 'value' | 'onChange'>): ReactNode {
   const { t, format } = useWording();
   const picker = use(PickerContext);
   const dark = useDark();
@@ -22,18 +27,34 @@ export function PickerButton({ mode, label, value, onChange }: Pick<PickerProps,
     onChange(chosen);
   };
   const view = picker && draft !== null && (
-    <picker.View mode={mode} label={label} value={draft} locale={format.locale} uses24Hours={uses24Hours(format)} dark={dark} onChange={picker.inline ? setDraft : choose} onCancel={close} />
+    <picker.View
+      mode={mode}
+      label={label}
+      value={draft}
+      locale={format.locale}
+      uses24Hours={uses24Hours(format)}
+      dark={dark}
+      onChange={picker.inline ? setDraft : choose}
+      onCancel={close}
+    />
   );
 
   return (
     <>
-      <IconButton kind="plain" icon={mode === 'date' ? Calendar : Clock} label={t(mode === 'date' ? 'common.pickDate' : 'common.pickTime')} onPress={() => setDraft(value)} />
+      <IconButton
+        kind="plain"
+        icon={mode === 'date' ? Calendar : Clock}
+        label={t(mode === 'date' ? 'common.pickDate' : 'common.pickTime')}
+        onPress={() => setDraft(value)}
+      />
       {view && picker.inline ? (
         <Sheet title={label} onClose={close}>
           {view}
           <Button label={t('common.done')} onPress={() => choose(draft)} />
         </Sheet>
-      ) : view}
+      ) : (
+        view
+      )}
     </>
   );
 }

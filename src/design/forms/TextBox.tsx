@@ -16,7 +16,15 @@ export interface TextBoxProps extends Omit<TextInputProps, 'style' | 'children'>
 }
 
 /** A bare input with its unit inside. Children sit at its end. */
-export function TextBox({ label, unit, invalid, onFocus, onBlur, children, ...rest }: PropsWithChildren<TextBoxProps>): ReactNode {
+export function TextBox({
+  label,
+  unit,
+  invalid,
+  onFocus,
+  onBlur,
+  children,
+  ...rest
+}: PropsWithChildren<TextBoxProps>): ReactNode {
   const { language, rtl } = useWording();
   const styles = useStyles();
   const colors = useColors();
@@ -37,19 +45,42 @@ export function TextBox({ label, unit, invalid, onFocus, onBlur, children, ...re
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[typeStyle('body', 'regular', language), styles.input, rtl && styles.fromTheRight, rest.multiline && styles.tall]}
+        style={[
+          typeStyle('body', 'regular', language),
+          styles.input,
+          rtl && styles.fromTheRight,
+          rest.multiline && styles.tall,
+        ]}
       />
-      {unit ? <Text size="caption" color="muted" style={styles.unit}>{unit}</Text> : null}
+      {unit ? (
+        <Text size="caption" color="muted" style={styles.unit}>
+          {unit}
+        </Text>
+      ) : null}
       {children}
     </Row>
   );
 }
 
 const useStyles = themed((colors) => ({
-  box: { borderWidth: 1, borderColor: colors.border, borderRadius: corner.field, backgroundColor: colors.card },
+  box: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: corner.field,
+    backgroundColor: colors.card,
+  },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.danger },
-  input: { flex: 1, minWidth: 0, minHeight: 48, paddingHorizontal: 12, paddingVertical: space.sm, color: colors.text, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: 12,
+    paddingVertical: space.sm,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   // Unlike Text, an input does not swap left and right.
   fromTheRight: { textAlign: 'right' },
   tall: { minHeight: 88, textAlignVertical: 'top' },

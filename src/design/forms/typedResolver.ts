@@ -26,15 +26,28 @@ export function createReader({ t, format }: Wording, errors: Record<string, Fiel
     const parsed = parseNumber(text, { locale: format.locale, whole });
     if (parsed.kind === 'number') return parsed.value;
     if (parsed.kind === 'invalid') return refuse(name, t(`problems.${parsed.reason}`));
-    return refuse(name, t('problems.ambiguous', { small: format.typedNumber(parsed.asDecimal), large: format.typedNumber(parsed.asThousands) }));
+    return refuse(
+      name,
+      t('problems.ambiguous', {
+        small: format.typedNumber(parsed.asDecimal),
+        large: format.typedNumber(parsed.asThousands),
+      }),
+    );
   }
 
   return {
     refuse,
     number: (name, text) => number(name, text, false),
     whole: (name, text) => number(name, text, true),
-    date: (name, text) => (text.trim() ? (readDate(text, format) ?? refuse(name, t('problems.date', { example: typedDate('2027-12-31', format) }))) : null),
-    time: (name, text) => (text.trim() ? (readTime(text, format) ?? refuse(name, t('problems.time', { example: format.time('20:30') }))) : null),
+    date: (name, text) =>
+      text.trim()
+        ? (readDate(text, format) ??
+          refuse(name, t('problems.date', { example: typedDate('2027-12-31', format) })))
+        : null,
+    time: (name, text) =>
+      text.trim()
+        ? (readTime(text, format) ?? refuse(name, t('problems.time', { example: format.time('20:30') })))
+        : null,
   };
 }
 
@@ -43,12 +56,14 @@ export function typedResolver<Values extends FieldValues, Output>(
   schema: z.ZodType<Output>,
   wording: Wording,
   toCandidate: (values: Values, read: Reader) => unknown,
+  fieldOf: (issuePath: string) => string = (path) => path,
 ): Resolver<Values, unknown, Output> {
   return (values, _context, options) => {
     const errors: Record<string, FieldError> = {};
     const read = createReader(wording, errors);
     const result = schema.safeParse(toCandidate(values, read));
-    for (const issue of result.error?.issues ?? []) read.refuse(issue.path.join('.'), problemText(issue, wording));
+    for (const issue of result.error?.issues ?? [])
+      read.refuse(fieldOf(issue.path.join('.')), problemText(issue, wording));
     if (result.success && Object.keys(errors).length === 0) return { values: result.data, errors: {} };
     return { values: {}, errors: toNestErrors(errors, options) };
   };
