@@ -15,7 +15,9 @@ export function RuntimeProvider({ runtime, children }: PropsWithChildren<{ runti
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queries}>
         <PickerContext value={runtime.services.picker}>
-          <Stage wording={wording} appearance={appearance}>{children}</Stage>
+          <Stage wording={wording} appearance={appearance}>
+            {children}
+          </Stage>
         </PickerContext>
       </QueryClientProvider>
     </RuntimeContext>

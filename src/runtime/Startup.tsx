@@ -13,7 +13,10 @@ type Outcome = { runtime: Runtime } | { cause: string; wording: Wording };
 function attempt(launcher: Launcher): Promise<Outcome> {
   return launcher.start().then(
     (runtime) => ({ runtime }),
-    async (error: unknown) => ({ cause: error instanceof Error ? error.message : String(error), wording: await launcher.wording() }),
+    async (error: unknown) => ({
+      cause: error instanceof Error ? error.message : String(error),
+      wording: await launcher.wording(),
+    }),
   );
 }
 
@@ -37,7 +40,9 @@ export function Startup({ launcher, children }: PropsWithChildren<{ launcher: La
       <Page title={t('common.appName')}>
         <EmptyNotice icon={DatabaseZap} title={t('startup.title')} body={t('startup.body')}>
           <Button label={t('common.retry')} onPress={() => attempt(launcher).then(setOutcome)} />
-          <Text size="caption" color="muted" center>{outcome.cause}</Text>
+          <Text size="caption" color="muted" center>
+            {outcome.cause}
+          </Text>
         </EmptyNotice>
       </Page>
     </Stage>

@@ -15,7 +15,10 @@ export function createLauncher(services: Services): Launcher {
   let running: Promise<Runtime> | null = null;
 
   async function launch(): Promise<Runtime> {
-    const [database, preferences] = await Promise.all([services.storage.connect().then(openDatabase), loadPreferences(services)]);
+    const [database, preferences] = await Promise.all([
+      services.storage.connect().then(openDatabase),
+      loadPreferences(services),
+    ]);
     return createRuntime(services, database, preferences);
   }
 

@@ -2,7 +2,10 @@ import { router } from 'expo-router';
 import type { Mode } from '../core/settings';
 import { useSettings } from './hooks';
 
-export const MODE_TABS = { regular: 'history', hrt: 'library', kidney: 'dialysis' } as const satisfies Record<Mode, string>;
+export const MODE_TABS = { regular: 'history', hrt: 'library', kidney: 'dialysis' } as const satisfies Record<
+  Mode,
+  string
+>;
 
 /** Back, or to Today when the screen was opened directly. */
 export function goBack(): void {

@@ -25,7 +25,10 @@ export async function loadPreferences(services: Services): Promise<Preferences> 
 
   async function change(changes: Partial<Settings>): Promise<void> {
     const next = { ...settings.get(), ...changes };
-    const words = next.language === wording.get().language ? wording.get() : await createWording(next.language, device.locale());
+    const words =
+      next.language === wording.get().language
+        ? wording.get()
+        : await createWording(next.language, device.locale());
     await storage.writeSettings(JSON.stringify(next));
     wording.set(words);
     settings.set(next);

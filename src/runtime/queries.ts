@@ -12,7 +12,12 @@ import { RECORDS, type Work } from './runtime';
 export function useRecords<Result>(key: readonly unknown[], work: Work<Result>): UseQueryResult<Result> {
   const runtime = useRuntime();
   const subscribed = useIsFocused();
-  return useQuery({ queryKey: [RECORDS, ...key], queryFn: () => runtime.read(work), placeholderData: keepPreviousData, subscribed });
+  return useQuery({
+    queryKey: [RECORDS, ...key],
+    queryFn: () => runtime.read(work),
+    placeholderData: keepPreviousData,
+    subscribed,
+  });
 }
 
 export function useCourses(): UseQueryResult<Course[]> {

@@ -33,14 +33,21 @@ export interface Runtime extends Omit<Preferences, 'change'> {
   respond(response: ReminderResponse): Promise<void>;
 }
 
-export async function createRuntime(services: Services, database: Database, preferences: Preferences): Promise<Runtime> {
+export async function createRuntime(
+  services: Services,
+  database: Database,
+  preferences: Preferences,
+): Promise<Runtime> {
   const { clock } = services;
   const current = (): Moment => momentAt(clock.now(), clock.zone());
   const moment = observable(current());
   const opened = observable<Reminder | null>(null);
   const reminders = createReminderKeeper(database, services, preferences);
   const queries = new QueryClient({
-    defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false }, mutations: { networkMode: 'always' } },
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      mutations: { networkMode: 'always' },
+    },
   });
 
   async function requery(): Promise<void> {
@@ -73,19 +80,30 @@ export async function createRuntime(services: Services, database: Database, pref
 
   // Android reports a button twice. The first report removes the record, so the second finds none.
   async function respond({ notificationId, action }: ReminderResponse): Promise<void> {
-    const reminder = (await database.read(recordedReminders)).find((one) => notificationIdOf(one) === notificationId);
+    const reminder = (await database.read(recordedReminders)).find(
+      (one) => notificationIdOf(one) === notificationId,
+    );
     if (!reminder) return;
     const { doseIds } = reminder;
     if (action === 'open') return opened.set(reminder);
-    await write((db, at) => (action === 'snooze' ? snoozeDoses(db, doseIds, at) : logDoses(db, doseIds, action === 'take' ? 'taken' : 'skipped', at)));
-    await reminders.rebuild();
+    await write((db, at) =>
+      action === 'snooze'
+        ? snoozeDoses(db, doseIds, at)
+        : logDoses(db, doseIds, action === 'take' ? 'taken' : 'skipped', at),
+    );
+    await reminders.settled();
   }
 
   await keepTime();
   const showFailure = (): void => reminders.status.set({ ...reminders.status.get(), failed: true });
   services.notifications.onResponse((response) => void respond(response).catch(showFailure));
   services.device.onForeground(() => void refresh().catch(showFailure));
-  clock.onMinute(() => void keepTime().then((moved) => (moved ? publish() : undefined)).catch(showFailure));
+  clock.onMinute(
+    () =>
+      void keepTime()
+        .then((moved) => (moved ? publish() : undefined))
+        .catch(showFailure),
+  );
 
   return {
     services,

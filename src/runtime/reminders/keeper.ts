@@ -9,11 +9,17 @@ export interface ReminderKeeper {
   status: Observable<ReminderStatus>;
   /** Rebuilds the reminders. Calls made while one is waiting share it. A failure shows in `status`. */
   rebuild(): Promise<void>;
+  /** Waits for the rebuilds already asked for. */
+  settled(): Promise<void>;
   /** Asks for permission, or opens the system's settings where it will no longer ask. */
   allow(): Promise<void>;
 }
 
-export function createReminderKeeper(database: Database, services: Services, preferences: Preferences): ReminderKeeper {
+export function createReminderKeeper(
+  database: Database,
+  services: Services,
+  preferences: Preferences,
+): ReminderKeeper {
   const status = observable<ReminderStatus>({ permission: 'granted', reach: null, failed: false });
   const enqueue = createQueue();
   let waiting: Promise<void> | null = null;
@@ -21,7 +27,9 @@ export function createReminderKeeper(database: Database, services: Services, pre
   function rebuild(): Promise<void> {
     waiting ??= enqueue(async () => {
       waiting = null;
-      status.set(await syncReminders(database, services, preferences).catch(() => ({ ...status.get(), failed: true })));
+      status.set(
+        await syncReminders(database, services, preferences).catch(() => ({ ...status.get(), failed: true })),
+      );
     });
     return waiting;
   }
@@ -34,5 +42,5 @@ export function createReminderKeeper(database: Database, services: Services, pre
     if (before === 'denied' && status.get().permission === 'denied') await notifications.openSettings();
   }
 
-  return { status, rebuild, allow };
+  return { status, rebuild, allow, settled: () => enqueue(async () => {}) };
 }

@@ -18,13 +18,18 @@ export interface ReminderStatus {
   failed: boolean;
 }
 
-const fingerprint = (reminder: Reminder): string => `${notificationIdOf(reminder)} ${reminder.doseIds.join()}`;
+const fingerprint = (reminder: Reminder): string =>
+  `${notificationIdOf(reminder)} ${reminder.doseIds.join()}`;
 
 /**
  * Makes the phone's notifications match the plan. It cancels only what left the plan and schedules the rest
  * again, because Android can lose alarms without telling and an interrupted run must not leave the phone silent.
  */
-export async function syncReminders(database: Database, services: Services, preferences: Preferences): Promise<ReminderStatus> {
+export async function syncReminders(
+  database: Database,
+  services: Services,
+  preferences: Preferences,
+): Promise<ReminderStatus> {
   const { clock, notifications, scheduler } = services;
   const wording = preferences.wording.get();
   const { showNames } = preferences.settings.get();
@@ -41,7 +46,9 @@ export async function syncReminders(database: Database, services: Services, pref
 
   const planned = new Set(plan.map(notificationIdOf));
   const gone = recorded.filter((reminder) =>
-    reminder.fireAt > moment.now ? !planned.has(notificationIdOf(reminder)) : !stillWaiting(reminder, courses, sessions),
+    reminder.fireAt > moment.now
+      ? !planned.has(notificationIdOf(reminder))
+      : !stillWaiting(reminder, courses, sessions),
   );
   for (const reminder of gone) await scheduler.cancel(notificationIdOf(reminder));
 
@@ -61,5 +68,9 @@ export async function syncReminders(database: Database, services: Services, pref
       return scheduler.schedule(reminder.targetType, reminder.targetId, reminder.fireAt, text);
     }),
   );
-  return { permission, reach: plan.at(-1)?.fireAt ?? null, failed: results.some(({ status }) => status === 'rejected') };
+  return {
+    permission,
+    reach: plan.at(-1)?.fireAt ?? null,
+    failed: results.some(({ status }) => status === 'rejected'),
+  };
 }
