@@ -7,7 +7,11 @@ import { phonePicker } from './src/services/picker/phonePicker';
 import { phonePrinter } from './src/services/printer/phonePrinter';
 import { phoneRating } from './src/services/rating/phoneRating';
 import { workInBackground } from './src/services/reminders/phoneBackground';
-import { phoneNotifications, phoneScheduler, showRemindersInForeground } from './src/services/reminders/phoneReminders';
+import {
+  phoneNotifications,
+  phoneScheduler,
+  showRemindersInForeground,
+} from './src/services/reminders/phoneReminders';
 import { phoneAssets } from './src/services/storage/phoneAssets';
 import { phoneStorage } from './src/services/storage/phoneStorage';
 import { phoneClock, phoneDevice } from './src/services/system/phoneSystem';

@@ -1,1 +1,2 @@
-export {};
+export { ReminderSheet } from './ReminderSheet';
+export { TodayScreen } from './TodayScreen';

@@ -1,0 +1,10 @@
+export { AddMedicationButton } from './AddMedicationButton';
+export { nextDoseText, supplyText } from './courseText';
+export { MedicationEditor } from './editor/MedicationEditor';
+export { EditMedicationScreen, NewMedicationScreen } from './editor/screens';
+export type { MedicationForm } from './editor/values';
+export { formIcon } from './formIcon';
+export { LowStockBanner } from './LowStockBanner';
+export { MedicationDetailScreen } from './MedicationDetailScreen';
+export { MedicationHeading } from './MedicationHeading';
+export { MedicationsScreen } from './MedicationsScreen';

@@ -1,0 +1,3 @@
+export { LanguageChoices } from './LanguageChoices';
+export { ModeChoices } from './ModeChoices';
+export { ShowNamesToggle } from './ShowNamesToggle';

@@ -1,0 +1,66 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { takeAllItems, type AgendaSlot } from '../../core/doses/agenda';
+import { dateAt, timeAt } from '../../core/time';
+import { Button, Column, Row, TARGET, Text, space } from '../../design';
+import { useWording, whenText } from '../../i18n';
+import { useMoment } from '../../runtime';
+import { DoseCard } from './DoseCard';
+import { useDoseActions } from './useDoseActions';
+
+export function TimeSlot({ at, items }: AgendaSlot): ReactNode {
+  const wording = useWording();
+  const { t, format } = wording;
+  const moment = useMoment();
+  const [takenTogether, setTakenTogether] = useState<string[]>([]);
+  const open = takeAllItems(items, moment.now);
+  const undoable = items.filter(({ dose }) => dose.status === 'taken' && takenTogether.includes(dose.id));
+  const { take } = useDoseActions(open);
+  const { undo } = useDoseActions(undoable);
+  const title =
+    dateAt(at, moment.zone) === moment.today
+      ? format.time(timeAt(at, moment.zone))
+      : whenText(at, moment, wording);
+
+  function takeAll(): Promise<void> {
+    setTakenTogether(open.map(({ dose }) => dose.id));
+    return take();
+  }
+
+  return (
+    <Column>
+      <Row spread wrap style={[styles.heading, items.length > 1 && styles.tall]}>
+        <Row wrap>
+          <Text role="heading" size="heading">
+            {title}
+          </Text>
+          {undoable.length > 1 && (
+            <Button
+              compact
+              kind="plain"
+              label={t('dose.undoAll')}
+              spoken={format.list([t('dose.undoAll'), title])}
+              onPress={undo}
+            />
+          )}
+        </Row>
+        {open.length > 1 && (
+          <Button
+            compact
+            kind="tinted"
+            icon={CheckCheck}
+            label={t('dose.takeAll')}
+            spoken={format.list([t('dose.takeAll'), title])}
+            onPress={takeAll}
+          />
+        )}
+      </Row>
+      {items.map(({ course, dose }) => (
+        <DoseCard key={dose.id} course={course} dose={dose} />
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingStart: space.xs }, tall: { minHeight: TARGET } });
