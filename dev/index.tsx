@@ -1,0 +1,25 @@
+import '@expo/metro-runtime';
+import './menu/dev.css';
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+import { Root } from '../src/Root';
+import { controls } from './controls';
+import { launcher } from './launcher';
+import { DevMenu } from './menu/DevMenu';
+import { ReminderBanners } from './menu/ReminderBanners';
+
+const SETTLED_MS = 1500;
+
+function Phone(): ReactNode {
+  return (
+    <div className="dev-phone">
+      <DevMenu />
+      <Root launcher={launcher} />
+      <ReminderBanners />
+    </div>
+  );
+}
+
+globalThis.dev = controls;
+registerRootComponent(Phone);
+setTimeout(controls.keepBundleAtHand, SETTLED_MS);
