@@ -1,0 +1,33 @@
+import { readKnowledge, readQuestions, writtenLanguages } from '../../../../dev/assistant/files';
+import { grade } from '../../../../dev/assistant/grade';
+import { problemsOf } from '../../../../dev/assistant/validate';
+import { createMatcher } from '..';
+
+describe.each(writtenLanguages())('%s', (language) => {
+  const knowledge = readKnowledge(language);
+
+  test('is complete, shows the same figures as English and resolves every chip', () => {
+    expect(problemsOf(knowledge, readKnowledge('en'))).toEqual([]);
+  });
+
+  test('answers its labelled questions and misses no emergency', () => {
+    const questions = [...readQuestions(language, 'tuning'), ...readQuestions(language, 'held-out')];
+    const { right, wrong, misses } = grade(createMatcher(knowledge), questions);
+    expect(misses.filter(({ mark }) => mark === 'unsafe')).toEqual([]);
+    expect(right).toBeGreaterThanOrEqual(0.9);
+    expect(wrong).toBeLessThanOrEqual(0.05);
+  });
+});
+
+test('a figure written into a translation, or a chip used twice, is reported', () => {
+  const faulty = readKnowledge('en');
+  faulty.entries.potassium.answer = faulty.entries.potassium.answer.replace('{{potassiumSerious}}', '7');
+  faulty.entries.storage.question = faulty.entries.travel.question;
+  expect(problemsOf(faulty, readKnowledge('en'))).toEqual(
+    expect.arrayContaining([
+      'potassium: placeholder "potassiumSerious" is missing',
+      expect.stringMatching(/^potassium: 7 is written out/),
+      expect.stringMatching(/^storage: .* gets travel/),
+    ]),
+  );
+});

@@ -1,0 +1,172 @@
+const ASKING = ['when', 'howMuch', 'howLong', 'howTo', 'which', 'mayI', 'explain', 'whatToDo'] as const;
+const TIME = ['next', 'today', 'daily', 'month', 'period'] as const;
+const RECORDS = [
+  'average',
+  'rate',
+  'trend',
+  'summary',
+  'record',
+  'list',
+  'adherent',
+  'attend',
+  'remaining',
+  'supply',
+  'forget',
+  'miss',
+] as const;
+const MEDICINES = [
+  'medicine',
+  'pill',
+  'dose',
+  'take',
+  'drugName',
+  'milligram',
+  'adjust',
+  'stop',
+  'store',
+  'spoil',
+  'travel',
+  'interact',
+  'together',
+  'substance',
+] as const;
+const HORMONES = [
+  'hormone',
+  'estrogen',
+  'testosterone',
+  'blocker',
+  'menopause',
+  'injection',
+  'needle',
+  'patch',
+  'stick',
+  'effect',
+  'bodyChange',
+  'sideEffect',
+  'complaint',
+  'bloodTest',
+  'level',
+  'vietnam',
+  'buy',
+] as const;
+const KIDNEYS = [
+  'kidney',
+  'dialysis',
+  'hemo',
+  'peritoneal',
+  'session',
+  'access',
+  'bloodPressure',
+  'pressure',
+  'control',
+  'fluid',
+  'fluidLimit',
+  'remove',
+  'ultrafiltration',
+  'weight',
+  'feeling',
+  'stage',
+  'stage1or2',
+  'stage3',
+  'stage4or5',
+  'egfr',
+  'phosphorus',
+  'phosphorusFood',
+  'potassium',
+  'potassiumFood',
+  'anemia',
+  'tired',
+  'bone',
+  'boneMineral',
+  'eat',
+  'meal',
+  'exercise',
+  'warning',
+  'symptom',
+  'seekCare',
+] as const;
+const URGENCY = [
+  'selfHarm',
+  'living',
+  'despair',
+  'overdose',
+  'tooMany',
+  'byMistake',
+  'child',
+  'relative',
+  'responsive',
+  'crisis',
+  'acuteIllness',
+  'urgentSign',
+  'inGeneral',
+  'sudden',
+  'severe',
+  'cannot',
+  'nonstop',
+  'pain',
+  'bleed',
+  'swollen',
+  'numb',
+  'dizzy',
+  'vomit',
+  'fever',
+  'infected',
+  'dislodged',
+  'cloudy',
+  'irregular',
+  'chest',
+  'breath',
+  'heart',
+  'head',
+  'face',
+  'limb',
+  'belly',
+  'sightOrSpeech',
+  'thrill',
+] as const;
+
+/** Meanings shared by all languages. Each language file lists its own words for them. */
+export const WORD_CONCEPTS = [
+  'filler',
+  'offTopic',
+  ...ASKING,
+  ...TIME,
+  ...RECORDS,
+  ...MEDICINES,
+  ...HORMONES,
+  ...KIDNEYS,
+  ...URGENCY,
+] as const;
+
+export type WordConcept = (typeof WORD_CONCEPTS)[number];
+
+/** Read from the numbers in a question. */
+export type NumberConcept = 'manyPills' | 'pressure' | 'extremePressure' | 'extremePotassium';
+
+export type Concept = WordConcept | NumberConcept;
+
+export const HORMONE: Concept[] = ['hormone', 'estrogen', 'testosterone', 'blocker'];
+export const NAMED_DRUG: Concept[] = ['drugName', ...HORMONE];
+export const DRUG: Concept[] = ['medicine', 'pill', 'dose', ...NAMED_DRUG];
+export const DRUG_OR_FORM: Concept[] = [...DRUG, 'injection', 'patch'];
+export const DIALYSIS: Concept[] = ['dialysis', 'hemo', 'peritoneal'];
+export const RENAL: Concept[] = ['kidney', 'access', ...DIALYSIS];
+
+/** Concepts that show by themselves that a question is about health. */
+export const MEDICAL: Concept[] = [
+  ...DRUG,
+  ...RENAL,
+  'menopause',
+  'sideEffect',
+  'bloodTest',
+  'bloodPressure',
+  'fluidLimit',
+  'ultrafiltration',
+  'egfr',
+  'phosphorus',
+  'potassium',
+  'anemia',
+  'bone',
+  'boneMineral',
+  'seekCare',
+];

@@ -1,0 +1,71 @@
+import { NAMED_DRUG, type Concept } from './language/concepts';
+import { gapsBetween, type Lexicon } from './language/lexicon';
+import type { Normalise } from './language/spelling';
+import { isTypoOf } from './language/typos';
+
+export interface NamedMedication {
+  id: string;
+  name: string;
+}
+
+const SHORTEST_ABBREVIATION = 5;
+const INGREDIENTS: Concept[] = [
+  ...NAMED_DRUG,
+  'substance',
+  'anemia',
+  'boneMineral',
+  'phosphorus',
+  'potassium',
+];
+const LATIN = /^[a-z0-9]/;
+const TOO_SHORT_TO_NAME = /^(\d+|.{0,2})$/;
+
+function mentions(text: string, word: string): boolean {
+  if (!LATIN.test(word)) return text.includes(word);
+  return text
+    .split(' ')
+    .some(
+      (typed) =>
+        typed === word ||
+        isTypoOf(typed, word) ||
+        (typed.length >= SHORTEST_ABBREVIATION && word.startsWith(typed)),
+    );
+}
+
+/** The medications that a normalised text names. "Estradiol gel" leaves out "Estradiol patch". */
+export function medicationsNamed(
+  text: string,
+  medications: readonly NamedMedication[],
+  lexicon: Lexicon,
+  normalise: Normalise,
+): string[] {
+  const distinctiveWords = (name: string): string[] =>
+    gapsBetween(
+      name,
+      lexicon.find(name).filter(({ tag }) => !INGREDIENTS.includes(tag)),
+    )
+      .flatMap((gap) => gap.split(' '))
+      .filter((word) => !TOO_SHORT_TO_NAME.test(word));
+
+  const names = normalise(medications.map(({ name }) => name));
+  const named = medications.flatMap(({ id }, index) => {
+    const name = names[index];
+    if (!name) return [];
+    const words = name.split(' ');
+    const said = words.filter((word) => mentions(text, word));
+    const saidInFull =
+      said.length === words.length &&
+      (words.length > 1 ||
+        !LATIN.test(name) ||
+        lexicon.find(name).some(({ tag }) => INGREDIENTS.includes(tag)));
+    return saidInFull || distinctiveWords(name).some((word) => mentions(text, word)) ? [{ id, said }] : [];
+  });
+  return named
+    .filter(
+      ({ said }) =>
+        !named.some(
+          (other) => other.said.length > said.length && said.every((word) => other.said.includes(word)),
+        ),
+    )
+    .map(({ id }) => id);
+}

@@ -1,0 +1,100 @@
+import { groupBy } from '../lists';
+import type { LocalDate } from '../time';
+import { ENTRIES, topicOf } from './entries';
+import { ENTRY_IDS, isRecordEntry, type EntryId } from './entryIds';
+import type { Knowledge } from './knowledge';
+import type { Concept } from './language/concepts';
+import { createLexicon, gapsBetween } from './language/lexicon';
+import { createPeriodReader, type NamedPeriod } from './language/periods';
+import type { Found } from './language/phrases';
+import { readNumbers } from './language/readings';
+import { createNormaliser } from './language/spelling';
+import { medicationsNamed, type NamedMedication } from './medicationNames';
+import { createSimilarityIndex, featuresOf, type Features } from './similarity';
+import { strangenessOf } from './strangeness';
+
+export const MAX_QUESTION_LENGTH = 500;
+
+/** What a question says, in terms that no longer depend on its language. */
+export interface Reading {
+  /** The normalised question, which `found` points into. */
+  text: string;
+  found: Found<Concept>[];
+  /** The entry whose chip was typed out. */
+  chip: EntryId | undefined;
+  concepts: Set<Concept>;
+  similarity: Map<EntryId, number>;
+  /** The share of the question that neither the lexicon nor the entry's wording explains. */
+  strangeness: (id: EntryId) => number;
+  period: NamedPeriod | null;
+  medicationIds: string[];
+}
+
+export type Reader = (question: string, today: LocalDate, medications: readonly NamedMedication[]) => Reading;
+
+const isFiller = ({ tag }: Found<Concept>): boolean => tag === 'filler';
+const conceptsOf = (found: Found<Concept>[]): Concept[] =>
+  found.map(({ tag }) => tag).filter((tag) => tag !== 'filler');
+
+export function createReader(knowledge: Knowledge): Reader {
+  const { spelling, entries, periods } = knowledge;
+  const normalise = createNormaliser(spelling);
+  const examples = ENTRY_IDS.flatMap((id) =>
+    normalise([entries[id].question, ...entries[id].patterns]).map((text, index) => ({
+      id,
+      text,
+      isChip: index === 0,
+    })),
+  );
+  const chips = new Map(examples.filter(({ isChip }) => isChip).map(({ id, text }) => [text, id]));
+  const lexicon = createLexicon(
+    knowledge,
+    normalise,
+    examples.map(({ text }) => text),
+  );
+  const readPeriod = createPeriodReader(periods, spelling, normalise);
+
+  const describe = (text: string, found: Found<Concept>[]): Features =>
+    featuresOf(gapsBetween(text, found.filter(isFiller)).join('').trim(), conceptsOf(found), spelling.grams);
+  const groups = groupBy(examples, ({ id }) => (ENTRIES[id].narrows ? topicOf(id) : id));
+  const compare = createSimilarityIndex(
+    new Map(
+      [...groups].map(([id, group]) => [id, group.map(({ text }) => describe(text, lexicon.find(text)))]),
+    ),
+  );
+
+  const allWording = ` ${examples.flatMap(({ id, text }) => (id === 'fallback' ? [] : text)).join(' ')} `;
+  const wordings = new Map<EntryId, string>();
+  function wordingOf(id: EntryId): string {
+    const wording =
+      wordings.get(id) ??
+      ` ${[...(groups.get(id) ?? []).map(({ text }) => text), ...normalise(isRecordEntry(id) ? [] : [entries[id].answer])].join(' ')} `;
+    wordings.set(id, wording);
+    return wording;
+  }
+
+  return (wholeQuestion, today, medications) => {
+    const question = wholeQuestion.slice(0, MAX_QUESTION_LENGTH);
+    const [typed = ''] = normalise([question]);
+    const text = lexicon.correct(typed);
+    const found = lexicon.find(text);
+    const period = readPeriod(text, today);
+    const medicationIds = medicationsNamed(typed, medications, lexicon, normalise);
+
+    const concepts = new Set([...conceptsOf(found), ...readNumbers(question, text, found)]);
+    if (period && 'days' in period) concepts.add('period');
+    if (medicationIds.length > 0) concepts.add('drugName');
+
+    const strangeness = strangenessOf(text, found, spelling, allWording);
+    return {
+      text,
+      found,
+      chip: chips.get(typed),
+      concepts,
+      similarity: compare(describe(text, found)),
+      strangeness: (id) => strangeness(wordingOf(id)),
+      period,
+      medicationIds,
+    };
+  };
+}
