@@ -1,0 +1,52 @@
+import * as z from 'zod';
+import { MAX_NOTES_LENGTH, between, problem, textUpTo, wholeBetween } from '../validation';
+import { SESSION_TYPES, type Measurements } from './session';
+
+export const MAX_FLUID_ML = 8000;
+export const MAX_EXCHANGE_ML = 30_000;
+const MAX_LEAD_MIN = 7 * 1440;
+
+const systolic = wholeBetween(60, 260).nullable();
+const diastolic = wholeBetween(30, 160).nullable();
+const exchange = wholeBetween(0, MAX_EXCHANGE_ML).nullable();
+const weight = between(20, 300)
+  .refine((kg) => Number(kg.toFixed(2)) === kg, problem('dialysis.problems.twoDecimals'))
+  .nullable();
+
+/** What a person says about a session, apart from its start and status. Refine it with `checkPressures`. */
+export const sessionFields = z.object({
+  type: z.enum(SESSION_TYPES),
+  durationMin: wholeBetween(1, 1440),
+  reminderOn: z.boolean(),
+  reminderLeadMin: wholeBetween(0, MAX_LEAD_MIN),
+  bpPreSys: systolic,
+  bpPreDia: diastolic,
+  bpPostSys: systolic,
+  bpPostDia: diastolic,
+  weightPreKg: weight,
+  weightPostKg: weight,
+  targetWeightKg: weight,
+  fluidRemovedMl: wholeBetween(0, MAX_FLUID_ML).nullable(),
+  fillMl: exchange,
+  drainMl: exchange,
+  wellness: wholeBetween(1, 5).nullable(),
+  notes: textUpTo(MAX_NOTES_LENGTH),
+});
+
+const PRESSURES = [
+  ['bpPreSys', 'bpPreDia'],
+  ['bpPostSys', 'bpPostDia'],
+] as const;
+
+/** A blood pressure needs both numbers, the first above the second. */
+export function checkPressures(values: Measurements, context: z.RefinementCtx): void {
+  const refuse = (key: string, field: string): void =>
+    context.addIssue({ code: 'custom', path: [field], ...problem(key) });
+
+  for (const [top, bottom] of PRESSURES) {
+    const [high, low] = [values[top], values[bottom]];
+    if (high === null && low === null) continue;
+    if (high === null || low === null) refuse('dialysis.problems.bothNumbers', high === null ? top : bottom);
+    else if (high <= low) refuse('dialysis.problems.systolicAbove', top);
+  }
+}
