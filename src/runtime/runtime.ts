@@ -56,6 +56,8 @@ export async function createRuntime(
   }
 
   async function write<Result>(work: Work<Result>): Promise<Result> {
+    // A reminder's button can wake an app that has slept for weeks.
+    if (current().today !== moment.get().today) await keepTime();
     const result = await database.transact((db) => work(db, current()));
     await requery();
     void reminders.rebuild();
