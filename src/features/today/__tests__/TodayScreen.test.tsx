@@ -1,0 +1,43 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { startPhone } from '../../../../test/phone';
+import { renderApp } from '../../../../test/renderApp';
+
+const tap = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+test('Take asks first when a weekly dose is crowded', async () => {
+  const phone = await startPhone({ at: '2027-01-04 08:00' });
+  const id = await phone.add({ scheduleType: 'weekly', weekdays: [1] });
+  await phone.log('2027-01-04');
+  await phone.edit(id, { weekdays: [2] });
+  await phone.openAt('2027-01-05 08:00');
+  await renderApp(phone);
+
+  await tap(/^Take, Estradiol/);
+  expect(screen.getByText(/^Estradiol was last taken: Yesterday, 8:00/)).toBeOnTheScreen();
+  expect(await phone.day('2027-01-05')).toEqual(['08:00 pending']);
+  await tap('Log as taken');
+  await screen.findByRole('button', { name: /^Undo/ });
+  expect(await phone.day('2027-01-05')).toEqual(['08:00 taken']);
+});
+
+test('a missed weekly dose offers "Taken earlier" and Skip, never Take', async () => {
+  const phone = await startPhone();
+  await phone.add({ scheduleType: 'weekly', weekdays: [1] });
+  await phone.openAt('2027-01-06 08:00');
+  await renderApp(phone);
+  expect(await screen.findByRole('button', { name: /^Taken earlier/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Skip/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Take,/ })).toBeNull();
+});
+
+test('a log that cannot be saved says so and changes nothing', async () => {
+  const phone = await startPhone();
+  await phone.add({ stock: 5 });
+  await renderApp(phone);
+  phone.connection.beforeQuery = (sql) => {
+    if (sql.startsWith('insert into "medications"')) throw new Error('disk full');
+  };
+  await tap(/^Take, Estradiol/);
+  expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
+  expect(await phone.day('2027-01-04')).toEqual(['08:00 pending']);
+});
