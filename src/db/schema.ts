@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { EntryId } from '../core/assistant';
 import { SESSION_SOURCES, SESSION_STATUSES, SESSION_TYPES } from '../core/dialysis/session';
 import { DOSE_STATUSES } from '../core/doses/dose';
 import { DOSE_UNITS, SCHEDULE_TYPES, STRENGTH_UNITS } from '../core/medications/medication';
@@ -113,7 +114,8 @@ export const chatMessages = sqliteTable('chatMessages', {
   id: text().primaryKey(),
   role: text({ enum: ['user', 'assistant'] }).notNull(),
   text: text().notNull(),
-  chips: text(JSON_TEXT).$type<string[]>().notNull(),
+  chips: text(JSON_TEXT).$type<EntryId[]>().notNull(),
+  urgent: integer(BOOLEAN).notNull(),
   /** The next step that an answer offers as a button. */
   action: text(),
   refillMedicationId: text(),

@@ -3,6 +3,7 @@ CREATE TABLE `chatMessages` (
 	`role` text NOT NULL,
 	`text` text NOT NULL,
 	`chips` text NOT NULL,
+	`urgent` integer NOT NULL,
 	`action` text,
 	`refillMedicationId` text,
 	`createdAt` integer NOT NULL
