@@ -1,7 +1,15 @@
 import { render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
+import { readdirSync } from 'node:fs';
 import { Startup } from '../src/runtime/Startup';
+
+// What Metro's require.context gives.
+const routes = Object.assign((path) => jest.requireActual(`../src/app/${path}`), {
+  keys: () =>
+    readdirSync('src/app', { recursive: true })
+      .filter((path) => path.endsWith('.tsx'))
+      .map((path) => `./${path}`),
+});
 
 /** The app's routes as React Native draws them, past onboarding, on a phone from `startPhone`. */
 export async function renderApp(phone, location = '/') {
@@ -11,7 +19,7 @@ export async function renderApp(phone, location = '/') {
   queries.setDefaultOptions({ queries: { ...queries.getDefaultOptions().queries, gcTime: Infinity } });
   render(
     <Startup launcher={phone.launcher}>
-      <ExpoRoot context={getMockContext('src/app')} location={location} />
+      <ExpoRoot context={routes} location={location} />
     </Startup>,
   );
 }
