@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import './menu/dev.css';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { Root } from '../src/Root';
 import { controls } from './controls';
 import { launcher } from './launcher';
@@ -20,6 +21,8 @@ function Phone(): ReactNode {
   );
 }
 
+// As on a phone, a tab that is out of view leaves the layout and the focus order.
+enableScreens();
 globalThis.dev = controls;
 registerRootComponent(Phone);
 setTimeout(controls.keepBundleAtHand, SETTLED_MS);
