@@ -5,7 +5,7 @@ import { HOUR, addDays, dateAt, instantAt, type Instant, type LocalDate, type Mo
 import { isLogged, newDose, slotKey, type Dose } from './dose';
 
 const STORED_DAYS = 14;
-const MISSED_AFTER = 4 * HOUR;
+export const MISSED_AFTER = 4 * HOUR;
 /** A change of zone can move a dose this many dates. */
 export const ZONE_SLACK_DAYS = 2;
 

@@ -3,6 +3,7 @@ import { monthOf, type LocalDate, type Month } from '../../core/time';
 import { Card, MonthStepper, Page } from '../../design';
 import { useWording } from '../../i18n';
 import { useBackUnlessTab, useMoment } from '../../runtime';
+import { AdherenceCard } from './AdherenceCard';
 import { DayLog } from './DayLog';
 import { DoseCalendar } from './DoseCalendar';
 
@@ -20,6 +21,7 @@ export function HistoryScreen(): ReactNode {
         <DoseCalendar month={month} selected={date} onSelect={setPicked} />
       </Card>
       <DayLog date={date} />
+      <AdherenceCard />
     </Page>
   );
 }

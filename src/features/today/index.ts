@@ -1,2 +1,3 @@
+export { ReminderBanner } from './Banners';
 export { ReminderSheet } from './ReminderSheet';
 export { TodayScreen } from './TodayScreen';
