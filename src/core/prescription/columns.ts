@@ -1,4 +1,5 @@
-import { DAY_HOURS, has, is, type Token } from './tokens';
+import { asLunch } from './timesOfDay';
+import { DAY_HOURS, has, is, type Token, touches } from './tokens';
 
 /** The heading of a table column that holds bare numbers. */
 export type Column = Token;
@@ -11,6 +12,7 @@ function asColumn(token: Token, index: number, tokens: Token[]): Column[] {
   const [before, next, afterNext] = [tokens[index - 1], tokens[index + 1], tokens[index + 2]];
   if (is(token, 'times') && [next, afterNext].some((other) => other?.scale === 'day'))
     return [{ ...token, kind: 'countColumn' }];
+  if (is(token, 'lunchOrMeal')) return [asLunch(token)];
   const standsAlone = is(before, 'gap') && (!next || is(next, 'gap'));
   if (standsAlone && (is(token, 'for') || token.scale === 'day')) return [{ ...token, kind: 'daysColumn' }];
   return isPart(token) || is(token, 'amountColumn', 'countColumn', 'daysColumn', 'quantity') ? [token] : [];
@@ -33,21 +35,14 @@ export function cellOf(column: Column, cell: Token): Token[] {
   return isPart(column) ? [{ ...cell, kind: 'part', value: column.value }, amount] : [amount];
 }
 
+/** A number that counts nothing, or a dash that stands for an empty cell. */
 function isCell(token: Token, index: number, row: Token[]): boolean {
-  const isEdge = (other?: Token): boolean =>
-    !other ||
-    is(other, 'gap', 'number') ||
-    (is(other, 'dash') && other.start !== token.end && other.end !== token.start);
-  if (is(token, 'dash'))
-    return (
-      (isEdge(row[index - 1]) && isEdge(row[index + 1]) && row[index + 1]?.start !== token.end) ||
-      (is(row[index - 1], 'gap') && is(row[index + 1], 'gap'))
-    );
-  return (
-    is(token, 'number') &&
-    (isEdge(row[index + 1]) ||
-      (row[index + 1]?.start !== token.end && !is(row[index + 1], 'period', 'times', 'pack')))
-  );
+  const [before, after] = [row[index - 1], row[index + 1]];
+  const endsFree = is(after, 'gap') || !touches(token, after);
+  if (is(token, 'dash')) return endsFree && (is(before, 'gap') || !touches(before, token));
+  const counts =
+    is(after, 'times', 'pack', 'forAfter', 'minute') || (is(after, 'period') && !is(before, 'number'));
+  return is(token, 'number') && endsFree && !counts;
 }
 
 /** Replaces a row's bare numbers with what their headings say, when each heading has exactly one. */

@@ -1,5 +1,5 @@
 import { timeOfMinutes } from '../time';
-import { DAY_HOURS, has, only, type Token, valuesOf } from './tokens';
+import { DAY_HOURS, has, is, only, type Token, valuesOf } from './tokens';
 import { DAY_PARTS, type DayPlan } from './types';
 
 const MOST_PER_DAY = 8;
@@ -26,6 +26,17 @@ function leavesCountOpen(directions: Token[]): boolean {
   return has(directions, 'meals', 'split') || only(directions, 'total').some(isSeveralPills);
 }
 
+/** "Z times daily" or "3 tirnes daily": there is a count, but not one that was understood. */
+function hasUnreadCount(directions: Token[]): boolean {
+  return directions.some((token, index) => {
+    const [before, after] = [directions[index - 1], directions[index + 1]];
+    return (
+      isDailyRate(token) &&
+      (is(before, 'times', 'cross') || is(after, 'times') || (is(before, 'number') && before?.value !== 1))
+    );
+  });
+}
+
 /** The doses of a day on which the drug is taken. Null when the page disagrees with itself. */
 export function dayPlanOf(directions: Token[]): DayPlan | null {
   const [stated, other] = statedCounts(directions);
@@ -37,6 +48,7 @@ export function dayPlanOf(directions: Token[]): DayPlan | null {
   if (other !== undefined || !minutes.every((minute) => minute <= DAY_HOURS * 60)) return null;
   if (stated === undefined && listed === 0 && directions.some(isDailyRate) && leavesCountOpen(directions))
     return null;
+  if (stated === undefined && listed < 2 && hasUnreadCount(directions)) return null;
   const perDay = stated ?? Math.max(listed, 1);
   if (!Number.isInteger(perDay) || perDay < Math.max(listed, 1) || perDay > MOST_PER_DAY) return null;
   return {

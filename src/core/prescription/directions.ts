@@ -1,10 +1,12 @@
 import { readRow } from './columns';
 import type { Entry } from './entries';
 import type { Lexicon } from './lexicon';
+import { misreadNonDailyWords } from './misreadings';
 import { QUANTITY_RULES } from './quantities';
 import { applyRules, recast } from './rewrite';
-import { RHYTHM_RULES } from './rhythm';
+import { rhythmRules } from './rhythm';
 import { SLOT_RULES, timesByAmount } from './shorthand';
+import { TIME_OF_DAY_RULES } from './timesOfDay';
 import { has, is, splitAfter, type Token } from './tokens';
 import { shortDayLists, weekdayRanges } from './weekdays';
 
@@ -51,16 +53,30 @@ function withoutAsides(tokens: Token[]): Token[] {
   });
 }
 
+/** Removes sentences of general advice, but not one that says when to take something. */
+function withoutNotices(line: Token[]): Token[] {
+  return splitAfter(line, 'end').flatMap((sentence) => {
+    const notice = sentence.findIndex((token) => is(token, 'notice'));
+    const isDosing = (tokens: Token[]): boolean =>
+      has(tokens, 'verb', 'form') && has(tokens, 'weekday', 'rate', 'period', 'part', 'evening');
+    if (notice < 0 || isDosing(sentence.slice(notice))) return sentence;
+    const lead = sentence.slice(0, notice);
+    return has(lead, 'number', 'count', 'rate') || isDosing(lead) ? lead : [];
+  });
+}
+
 /** Reduces all that is printed about a drug to rates, counts, amounts, days and times. */
 export function directionsOf({ lines, context, columns }: Entry, lexicon: Lexicon): Token[] {
   const rows = columns.length > 0 ? lines.map((line) => readRow(line, columns)) : lines;
-  return applyRules(joinLines([...context, ...rows]), [
+  return applyRules(joinLines([...context, ...rows].map(withoutNotices)), [
     withoutAsides,
     shortDayLists(lexicon),
     ...SLOT_RULES,
     timesByAmount(lexicon),
     ...QUANTITY_RULES,
-    ...RHYTHM_RULES,
+    misreadNonDailyWords(lexicon),
+    ...rhythmRules(lexicon),
+    ...TIME_OF_DAY_RULES,
     weekdayRanges,
   ]);
 }

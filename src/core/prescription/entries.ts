@@ -1,6 +1,23 @@
 import { type Column, columnsOf } from './columns';
-import { isNumbered, type Mention, mentionsIn, openingStrength, type PrintedStrength } from './mentions';
-import { has, is, type Kind, skip, type Token } from './tokens';
+import {
+  asDoubts,
+  givesDirections,
+  givesTiming,
+  isBesideThePoint,
+  isHeading,
+  isPageFurniture,
+  isProse,
+  isUnreadDrug,
+} from './lines';
+import {
+  isNumbered,
+  type Mention,
+  mentionsIn,
+  openingStrength,
+  type PrintedStrength,
+  withoutStrength,
+} from './mentions';
+import { has, is, type Token } from './tokens';
 
 /** A drug with everything that the page says about it. */
 export interface Entry {
@@ -24,22 +41,6 @@ interface Page {
   above: Token[][];
 }
 
-const TIMING: Kind[] = [
-  'rate',
-  'every',
-  'everyAfter',
-  'times',
-  'count',
-  'dailyCount',
-  'part',
-  'evening',
-  'unsure',
-];
-
-/** One or two letters of Thai or Chinese are found in any name, and prove nothing. */
-const telling = (tokens: Token[]): Token[] =>
-  tokens.filter(({ key }, index) => key.length > 2 || !is(tokens[index - 1], 'word'));
-const givesDirections = (tokens: Token[]): boolean => has(telling(tokens), 'verb', ...TIMING);
 const rulesOut = (tokens: Token[]): boolean => has(tokens, 'notDrug', 'stopped', 'stop');
 
 function isRuledOut({ before, after }: Mention): boolean {
@@ -51,13 +52,6 @@ function isRuledOut({ before, after }: Mention): boolean {
     givesDirections(after.slice(0, stopped)) &&
     !has(after.slice(stopped), 'date');
   return (stopped >= 0 && !isAdvice) || (rulesOut(after) && !givesDirections(after) && !has(after, 'number'));
-}
-
-function isPageFurniture(tokens: Token[]): boolean {
-  const first = tokens.findIndex((token) => is(token, 'header', 'date'));
-  if (first < 0) return false;
-  if (first === 0 && is(tokens[0], 'header')) return true;
-  return !givesDirections(tokens) && !has(tokens, 'weekday', 'start', 'quantity', 'for', 'pause', 'notDaily');
 }
 
 function addMentions(page: Page, tokens: Token[], mentions: Mention[]): void {
@@ -83,41 +77,43 @@ function addMentions(page: Page, tokens: Token[], mentions: Mention[]): void {
 function addDirections(entry: Entry, tokens: Token[]): void {
   const strength = entry.strength ? null : openingStrength(tokens);
   if (strength) entry.strength = strength;
-  entry.lines.push(strength ? [...tokens.slice(0, strength.from), ...tokens.slice(strength.to)] : tokens);
-}
-
-/** A short line that speaks of the drugs under it: "As needed:", "Stopped medicines". */
-function isHeading(page: Page, tokens: Token[]): boolean {
-  const endsOpen =
-    is(tokens.at(-1), 'colon') || (/^[[【<]/.test(tokens[0]?.key ?? '') && is(tokens.at(-1), 'close'));
-  if (endsOpen) return true;
-  if (
-    has(tokens, 'number', 'colon', 'date', 'header') ||
-    tokens.filter((token) => is(token, 'word')).length > 3
-  )
-    return false;
-  return has(tokens, 'drugLabel')
-    ? !page.open || !has(tokens, 'verb', 'weekday', 'period')
-    : (has(tokens, 'start') && !givesDirections(tokens) && !has(tokens, 'weekday')) ||
-        (!page.open && has(tokens, 'stopped', 'stop', 'weekday', 'unsure', 'rate'));
+  entry.lines.push(withoutStrength(tokens, strength));
 }
 
 function addOtherLine(page: Page, tokens: Token[], isAboveDrug: boolean): void {
+  const { open } = page;
   const columns = columnsOf(tokens);
-  if (columns.length > 0 && (!page.open || has(tokens, 'drugLabel'))) {
+  const isComplete = open?.lines.some(givesDirections) ?? false;
+  if (columns.length > 0 && (!open || has(tokens, 'drugLabel'))) {
     Object.assign(page, { columns, heading: [], open: null });
-  } else if (isAboveDrug && isHeading(page, tokens)) {
-    Object.assign(page, { heading: tokens, open: null });
-  } else if (isPageFurniture(tokens)) {
-    if (page.open?.lines.some(givesDirections)) page.open = null;
-  } else if (
-    is(tokens[skip(tokens, 0, 'dash', 'mark', 'open', 'cross')], 'notDrug') ||
-    (has(tokens, 'labUnit') && !givesDirections(tokens))
-  ) {
+  } else if (isAboveDrug && isHeading(tokens, open !== null)) {
+    Object.assign(page, { heading: tokens.filter((token) => !is(token, 'colon')), open: null });
+  } else if (isPageFurniture(tokens) || (isComplete && open?.strength && isUnreadDrug(tokens))) {
+    if (isComplete) page.open = null;
+  } else if (isBesideThePoint(tokens)) {
     return;
-  } else if (page.open) addDirections(page.open, tokens);
-  else if (page.entries.length === 0 && (page.above.length > 0 || givesDirections(tokens)))
+  } else if (open) {
+    addDirections(open, isComplete && isProse(tokens) ? asDoubts(tokens) : tokens);
+  } else if (
+    page.entries.length === 0 &&
+    (page.above.length > 0 || (givesDirections(tokens) && has(tokens, 'verb', 'times', 'form')))
+  ) {
     page.above.push(tokens);
+  }
+}
+
+/** A Japanese page numbers groups of drugs, and prints the directions once under each group. */
+export function shareGroupDirections(entries: Entry[]): Entry[] {
+  let shared: Token[][] = [];
+  return entries
+    .toReversed()
+    .map((entry) => {
+      const hasOwn = entry.lines.length > 1 || entry.lines.some(givesDirections);
+      const lines = hasOwn ? entry.lines : [...entry.lines, ...shared];
+      shared = entry.isNumbered ? [] : lines.slice(1);
+      return { ...entry, lines };
+    })
+    .reverse();
 }
 
 /** Finds the drugs on a page, and gives each the lines that belong to it. */
@@ -130,7 +126,8 @@ export function entriesOf(lines: Token[][]): Entry[] {
     else addOtherLine(page, tokens, Boolean(mentions[index + 1]?.length));
   });
   const [first, second] = page.entries;
-  if (first && !second && !first.lines.some((tokens) => has(tokens, ...TIMING)))
-    first.lines.push(...page.above);
+  const isTimed = (tokens: Token[]): boolean =>
+    givesTiming(tokens) || (has(tokens, 'period') && !has(tokens, 'aside'));
+  if (first && !second && !first.lines.some(isTimed)) first.lines.push(...page.above);
   return page.entries;
 }

@@ -11,7 +11,8 @@ export type Vocabulary = Map<string, Meaning[]>;
 export interface Lexicon {
   lookUp: (key: string) => Meaning[] | undefined;
   shortDays: Map<string, number>;
-  timesIn2x1: WordList['timesIn2x1'];
+  nonDailyWords: string[];
+  customs: Pick<WordList, 'timesIn2x1' | 'intervalFirst' | 'amountsPerDay'>;
 }
 
 export const LATIN_LANGUAGES: Language[] = ['en', 'es', 'pt', 'fr', 'de', 'id', 'vi'];
@@ -80,6 +81,7 @@ export function lexiconOf(language: Language): Lexicon {
     shortDays: new Map(
       words.shortDays?.flatMap((entry, index) => keysOf(entry).map((key) => [key, index + 1])),
     ),
-    timesIn2x1: words.timesIn2x1,
+    nonDailyWords: [...own.keys()].filter((key) => rulesOutDaily(own.get(key))),
+    customs: words,
   };
 }

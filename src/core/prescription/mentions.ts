@@ -1,6 +1,7 @@
-import { looksLikeDrug, type Name, nameBefore, openingName } from './names';
+import { givesTiming } from './lines';
+import { BEFORE_STRENGTH, looksLikeDrug, type Name, nameBefore, openingName } from './names';
 import { type Strength, strengthAt, strengthsIn } from './strength';
-import { has, is, skip, type Token } from './tokens';
+import { has, is, skip, type Token, touches } from './tokens';
 
 /** A drug named on a line, with the stretch of the line that is about it. */
 export interface Mention {
@@ -40,24 +41,7 @@ export function isNumbered(tokens: Token[]): boolean {
 
 /** The strength that opens a line such as "50 mg tablets" or "Strength: 50 mg". */
 export function openingStrength(tokens: Token[]): PrintedStrength | null {
-  const strength = strengthAt(
-    tokens,
-    skip(
-      tokens,
-      0,
-      'strengthLabel',
-      'form',
-      'release',
-      'of',
-      'colon',
-      'gap',
-      'open',
-      'close',
-      'dash',
-      'end',
-      'mark',
-    ),
-  );
+  const strength = strengthAt(tokens, skip(tokens, 0, ...BEFORE_STRENGTH, 'close'));
   return strength && !strength.isLabValue ? printed(tokens, strength) : null;
 }
 
@@ -66,7 +50,13 @@ function firstName(tokens: Token[], strength: Strength): Name | null {
   const opening = openingName(tokens);
   const nearest = nameBefore(tokens, strength.from, 0);
   if (!opening || opening.to > strength.from) return nearest && nameInSentence(tokens, nearest);
-  if (nearest && nearest.from <= opening.from) return { from: opening.from, to: nearest.to };
+  // The second half of "Eisen(II)-sulfat".
+  const isJoined =
+    nearest &&
+    is(tokens[nearest.from - 2], 'close') &&
+    is(tokens[nearest.from - 1], 'dash') &&
+    touches(tokens[nearest.from - 1], tokens[nearest.from]);
+  if (nearest && (nearest.from <= opening.from || isJoined)) return { from: opening.from, to: nearest.to };
   const isDrug = looksLikeDrug(tokens.slice(opening.from, opening.to));
   const between = tokens.slice(opening.to, nearest?.from ?? strength.from);
   if (between.every((token) => is(token, 'open', 'gap', 'form', 'release', 'number', 'mark'))) return opening;
@@ -76,7 +66,8 @@ function firstName(tokens: Token[], strength: Strength): Name | null {
 function nameInSentence(tokens: Token[], name: Name): Name | null {
   const lead = tokens.slice(Math.max(0, name.from - 2), name.from);
   const isAnnounced =
-    has(lead, 'start', 'drugLabel') || is(lead.at(-1), 'colon', 'end', 'gap', 'close', 'comma');
+    has(lead, 'start', 'drugLabel', 'stop', 'stopped') ||
+    is(lead.at(-1), 'colon', 'end', 'gap', 'close', 'comma');
   return isAnnounced || looksLikeDrug(tokens.slice(name.from, name.to)) ? name : null;
 }
 
@@ -99,7 +90,7 @@ function withStrengths(tokens: Token[], strengths: Strength[]): Found[] {
 }
 
 /** Without a strength beside it, a name needs another sign that it is a drug's. */
-function withoutStrength(tokens: Token[], nextLine: Token[]): Found[] {
+function bareName(tokens: Token[], nextLine: Token[]): Found[] {
   const name = openingName(tokens);
   if (!name || has(tokens.slice(name.to), 'header') || is(tokens[name.to], 'aside')) return [];
   const lead = tokens.slice(0, name.from);
@@ -108,12 +99,15 @@ function withoutStrength(tokens: Token[], nextLine: Token[]): Found[] {
   const isDrug = looksLikeDrug(tokens.slice(name.from, name.to));
   const isLabelled = has(lead, 'drugLabel') && (has(lead, 'colon', 'close') || isDrug);
   const isCounted = has(lead, 'number') && !isNumbered(tokens);
-  const hasForm = has(lead, 'form') || is(rest[skip(rest, 0, 'release')], 'form');
+  const endsInForm = is(tokens[name.to - 1], 'form') && is(tokens[name.to - 2], 'word') && isAlone;
+  const hasForm = endsInForm || has(lead, 'form') || is(rest[skip(rest, 0, 'release')], 'form');
+  const isAboveDose =
+    rest.length === 0 && name.to - name.from <= 2 && has(nextLine, 'form') && givesTiming(nextLine);
   const isSigned =
     isLabelled ||
     (isAlone && openingStrength(nextLine) !== null) ||
-    isNumbered(tokens) ||
-    (isDrug && hasForm);
+    (isNumbered(tokens) && (isDrug || has([...tokens, ...nextLine], 'form'))) ||
+    (isDrug && (hasForm || isAboveDose));
   return isSigned && !isCounted ? [{ name, strength: null }] : [];
 }
 
@@ -129,17 +123,21 @@ function startOf(tokens: Token[], { name }: Found, previous?: Found): number {
   return is(between.at(-1), 'stop', 'stopped') ? name.from - 1 : name.from;
 }
 
+/** A line's directions. In "2 x 200 mg" the strength is part of them. */
+export function withoutStrength(tokens: Token[], strength: Strength | null): Token[] {
+  return !strength || is(tokens[strength.from - 1], 'cross')
+    ? tokens
+    : tokens.toSpliced(strength.from, strength.to - strength.from);
+}
+
 export function mentionsIn(tokens: Token[], nextLine: Token[]): Mention[] {
   const strengths = strengthsIn(tokens);
-  const found = strengths.length > 0 ? withStrengths(tokens, strengths) : withoutStrength(tokens, nextLine);
+  const found = strengths.length > 0 ? withStrengths(tokens, strengths) : bareName(tokens, nextLine);
   const starts = found.map((drug, index) => startOf(tokens, drug, found[index - 1]));
   return found.map(({ name, strength }, index) => ({
     before: tokens.slice(starts[index], name.from),
     name: tokens.slice(name.from, name.to),
     strength: strength && printed(tokens, strength),
-    after: [
-      ...tokens.slice(name.to, strength?.from ?? name.to),
-      ...tokens.slice(strength?.to ?? name.to, starts[index + 1]),
-    ],
+    after: withoutStrength(tokens.slice(0, starts[index + 1]), strength).slice(name.to),
   }));
 }

@@ -1,6 +1,6 @@
 import { sum } from '../lists';
-import { isUnspaced } from './text';
-import { has, is, type Kind, only, skip, type Token } from './tokens';
+import { isLetters, isUnspaced } from './text';
+import { has, is, type Kind, only, skip, type Token, touches } from './tokens';
 
 /** A drug's name: tokens `from` up to, but not including, `to`. */
 export interface Name {
@@ -8,6 +8,9 @@ export interface Name {
   to: number;
 }
 
+const FEWEST_LETTERS = 3;
+/** Two Chinese characters make a name. */
+const UNSPACED_WEIGHT = 1.5;
 const MOST_WORDS = 6;
 const MOST_TOKENS = 40;
 const PUNCTUATION: Kind[] = [
@@ -34,7 +37,7 @@ const LEAD_IN: Kind[] = [
   'quantity',
   'date',
 ];
-const BEFORE_STRENGTH: Kind[] = [
+export const BEFORE_STRENGTH: Kind[] = [
   'gap',
   'dash',
   'comma',
@@ -45,46 +48,62 @@ const BEFORE_STRENGTH: Kind[] = [
   'of',
   'strengthLabel',
   'release',
-  'filler',
   'form',
 ];
 /** Endings of generic names, in their English, Romance, German and Indonesian spellings. */
 const GENERIC_ENDING = /.{3}(?:[oi]l|[io]n|id|[aei]t|tan|[ai]m|mab|vir|mus|mer)[aeo]?$/;
 
-const touches = (left?: Token, right?: Token): boolean => left !== undefined && left.end === right?.start;
 const isThai = ({ key }: Token): boolean => /^[\u0e01-\u0e46]/.test(key);
 
 /** Without spaces, short listed words turn up inside names by chance: 二 in 雌二醇. */
-function isChanceWord(token: Token): boolean {
+function isChanceWord(token: Token, before?: Token): boolean {
   if (!isUnspaced(token.key) || /^[\u3041-\u3096]/.test(token.key)) return false;
-  return isThai(token) ? token.key.length <= 2 : token.key.length === 1 || is(token, 'form');
+  if (!isThai(token)) return token.key.length === 1 || is(token, 'form');
+  const isInside = is(token, 'form') || (is(before, 'word') && touches(before, token));
+  return token.key.length <= (isInside ? 3 : 2);
+}
+
+/** The first half of "L-Thyroxin" or "Un-Alfa". */
+function startsCompound(tokens: Token[], index: number): boolean {
+  const [first, dash, second] = tokens.slice(index, index + 3);
+  return (
+    is(first, 'numberWord', 'labUnit', 'period', 'form') &&
+    is(second, 'word') &&
+    touches(first, dash) &&
+    touches(dash, second)
+  );
+}
+
+/** The D of "vitamin D", or the OD of アムロジピンOD錠. */
+function isSuffix(before: Token | undefined, token: Token, after: Token | undefined): boolean {
+  if (!is(before, 'word') || !/^[a-z]+$/.test(token.key)) return false;
+  const isInitial = token.key.length === 1 && !is(token, 'to', 'and', 'or', 'cross', 'filler');
+  return isInitial || touches(before, token) || (is(after, 'form') && isUnspaced(after?.key ?? ''));
 }
 
 function isNamePart(tokens: Token[], index: number): boolean {
   const [before, token, after] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (!token) return false;
-  if (is(token, 'word')) return true;
-  if (isChanceWord(token))
-    return touches(token, after)
-      ? !is(before, 'number') || !touches(before, token) || is(token, 'form')
-      : touches(before, token);
-  const followsLetters = before !== undefined && /^\D/.test(before.key) && !is(before, ...PUNCTUATION);
-  if (is(token, 'number'))
-    return (
-      touches(before, token) && (followsLetters || (is(before, 'dash') && isNamePart(tokens, index - 1)))
-    );
-  if (is(token, 'dash')) return followsLetters && touches(before, token) && touches(token, after);
-  if (is(token, 'of', 'slash', 'plus')) return is(before, 'word') && is(after, 'word');
-  // The D of "vitamin D", or the OD of アムロジピンOD錠.
-  const isInitial = /^[a-z]$/.test(token.key) && !is(token, 'to', 'and', 'cross', 'filler');
-  return is(before, 'word') && (isInitial || (/^[a-z]+$/.test(token.key) && touches(before, token)));
+  if (is(token, 'word') || startsCompound(tokens, index)) return true;
+  if (isChanceWord(token, before)) {
+    const isCounted = is(before, 'number') && touches(before, token) && !is(token, 'form');
+    return touches(token, after) ? !isCounted : touches(before, token);
+  }
+  const followsLetters = touches(before, token) && isLetters(before?.key ?? '');
+  if (is(token, 'dash')) return followsLetters && touches(token, after);
+  // "B12" and "B-12"
+  if (is(token, 'number')) return followsLetters || (is(before, 'dash') && isNamePart(tokens, index - 1));
+  if (is(token, 'of', 'slash', 'plus') || token.key === '・') return is(before, 'word') && is(after, 'word');
+  return isSuffix(before, token, after);
 }
 
 function checked(tokens: Token[], from: number, to: number): Name | null {
   const words = only(tokens.slice(from, to), 'word');
   const spaced = words.filter(({ key }) => !isUnspaced(key));
-  const letters = sum(spaced.map(({ key }) => key.length)) + 1.5 * (words.length - spaced.length);
-  return letters >= 3 && spaced.length <= MOST_WORDS && to - from < MOST_TOKENS ? { from, to } : null;
+  const letters = sum(spaced.map(({ key }) => key.length)) + UNSPACED_WEIGHT * (words.length - spaced.length);
+  return letters >= FEWEST_LETTERS && spaced.length <= MOST_WORDS && to - from < MOST_TOKENS
+    ? { from, to }
+    : null;
 }
 
 /** Steps back over what stands between a name and its strength: a form, a bracket, a column gap. */
@@ -97,7 +116,7 @@ function endOfName(tokens: Token[], strengthFrom: number, floor: number): number
       const open = tokens.slice(floor, end).findLastIndex((other) => is(other, 'open'));
       end = open < 0 ? end - 1 : floor + open;
     } else if (
-      (is(token, ...BEFORE_STRENGTH) || isBrandNumber) &&
+      (is(token, ...BEFORE_STRENGTH, 'filler') || isBrandNumber) &&
       (is(token, 'dash') || !isNamePart(tokens, end - 1))
     )
       end -= 1;
@@ -135,6 +154,6 @@ export function looksLikeDrug(name: Token[]): boolean {
   return (
     isKatakana ||
     (name.length > 3 && has(name.slice(-1), 'form')) ||
-    only(name, 'word').some(({ key }) => GENERIC_ENDING.test(key))
+    only(name, 'word').some(({ key }) => GENERIC_ENDING.test(key) && !key.endsWith('ion'))
   );
 }

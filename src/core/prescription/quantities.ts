@@ -1,10 +1,11 @@
 import { cellOf } from './columns';
 import { drop, recast, type Rule, rule } from './rewrite';
-import { DAY_HOURS, is, type Token, WEEK_HOURS } from './tokens';
+import { MOST_TIMES } from './shorthand';
+import { NOON } from './timesOfDay';
+import { DAY_HOURS, is, type Token, touches, WEEK_HOURS } from './tokens';
 
 const NUMERAL = ['number', 'numberWord'] as const;
 const LINK = ['dash', 'to', 'or'] as const;
-const NOON = 12 * 60;
 
 function clockOf(token: Token): Token {
   if (is(token, 'clock')) return token;
@@ -19,10 +20,21 @@ function dayRange(day: Token, first: Token, last: Token): Token[] | null {
 }
 
 const LABELS: Rule[] = [
+  // "Trưa: -" and "Trưa: ... viên" are left empty on a printed form.
+  rule([['part', 'evening'], 'colon', ['dash', 'gap']], (_, { after }) =>
+    is(after, ...NUMERAL, 'verb') ? null : [],
+  ),
+  rule([['part', 'evening'], 'colon'], (_, { after }) => (is(after, 'part', 'evening') ? [] : null)),
   drop('colon', 'mark'),
+  // "01 (um) comprimido"
+  rule([NUMERAL, 'open', NUMERAL, 'close'], ([count, , again]) =>
+    count.value === again.value ? [count] : null,
+  ),
   rule([['amountColumn', 'countColumn', 'daysColumn'], 'number'], ([label, cell], { after }) =>
     is(after, 'period', 'form') ? null : cellOf(label, cell),
   ),
+  // "Sáng: 1  Trưa: 0"
+  rule([['part', 'evening'], 'number'], ([, amount]) => (amount.value === 0 ? [] : null)),
   // "Qty 30 tablets"
   rule(['quantity', 'number', 'form'], ([label, , form]) => [form, recast('gap', label)]),
   rule(['quantity', 'number'], ([label], { after }) =>
@@ -40,19 +52,31 @@ const CLOCKS: Rule[] = [
   ),
   rule(['number', 'and', 'number', 'oclock'], ([first, , second]) => [clockOf(first), clockOf(second)]),
   rule(['number', 'oclock'], ([time]) => [clockOf(time)]),
+  // Without a number, 時 is "when".
+  rule(['word', 'oclock'], ([, when]) => (/[时時]/.test(when.key) ? [recast('if', when)] : null)),
+  rule(['at', 'number', 'period'], ([, time, hour]) => (hour.scale === 'hour' ? [clockOf(time)] : null)),
   rule(['at', 'number'], ([, time], { after }) =>
-    is(after, 'form', 'unit', 'times', 'minute') || (after?.scale ?? 'hour') !== 'hour'
-      ? null
-      : [clockOf(time)],
+    is(after, 'form', 'unit', 'times', 'minute', 'period') ? null : [clockOf(time)],
   ),
   // "jam 20.00"
   rule(['period', 'number'], ([hour, time], { before }) =>
     hour.scale === 'hour' && !is(before, ...NUMERAL, 'clock', 'every') ? [clockOf(time)] : null,
   ),
+  rule(['clock', ['and', 'comma'], 'number'], ([first, , second], { after }) =>
+    /\.\d\d$/.test(second.key) || (second.value > 12 && is(after, 'gap', 'end'))
+      ? [first, clockOf(second)]
+      : null,
+  ),
   rule([['am', 'pm']], ([half]) => [recast('part', half, is(half, 'am') ? 0 : 3)]),
 ];
 
 const RANGES: Rule[] = [
+  // "1일 1회 / 30일": a slash with room around it separates, and does not mean "per".
+  rule(['slash', 'number', 'period'], ([slash, count, period]) =>
+    slash.end < count.start && count.value > 1 && period.scale === 'day'
+      ? [recast('gap', slash), count, period]
+      : null,
+  ),
   // "12/12 h", "de 8 em 8 horas"
   rule([NUMERAL, ['slash', 'in'], NUMERAL, 'period'], ([first, , second, period]) =>
     first.value === second.value ? [recast('rate', period, first.value * period.value)] : null,
@@ -66,9 +90,9 @@ const RANGES: Rule[] = [
   ),
   // "1-2 tablets" leaves only the amount open, "4-6 hours" the whole schedule.
   rule([NUMERAL, LINK, NUMERAL], ([first, , last], { after }) => {
-    if (!(first.value < last.value)) return null;
-    if (is(after, 'form', 'unit')) return [recast('number', first, NaN)];
-    return is(after, 'period', 'times', 'cross') ? [recast('number', first, NaN)] : null;
+    const isRange =
+      first.value < last.value && is(after, 'form', 'unit', 'period', 'hourly', 'times', 'cross');
+    return isRange ? [recast('number', first, NaN)] : null;
   }),
   rule(['count', LINK, 'count'], ([first]) => [recast('unsure', first)]),
   // "for 5/7" and "x 2/52" are five days and two weeks.
@@ -90,8 +114,18 @@ const COUNTED: Rule[] = [
   rule(['number', ['minute', 'forAfter', 'pack']], () => []),
   // "jeden 2. Tag", "28-day", "12-weekly"
   rule(['every', 'number', 'end', 'period'], ([every, count, , period]) => [every, count, period]),
-  rule([NUMERAL, 'dash', ['period', 'rate']], ([count, dash, period]) =>
-    count.end === dash.start ? [count, period] : null,
+  rule([NUMERAL, 'dash', ['period', 'rate', 'hourly']], ([count, dash, period]) =>
+    touches(count, dash) && touches(dash, period)
+      ? period.key === 'weekly'
+        ? [recast('rate', period, count.value * period.value)]
+        : [count, period]
+      : null,
+  ),
+  // "2.d.d."
+  rule(['number', 'end', 'times'], ([count, , times]) => [count, times]),
+  // A number in words that the lists lack: "every nineteen days", 二十三天.
+  rule([['every', 'numberWord'], ['word', 'numberWord'], 'period'], ([lead, count, period]) =>
+    is(lead, 'every') === is(count, 'word') ? [lead, recast('span', period, NaN)] : null,
   ),
   rule([NUMERAL, 'period'], ([count, period]) => [recast('span', period, count.value * period.value)]),
   rule([NUMERAL, 'hourly'], ([count, hourly]) => [{ ...recast('rate', hourly, count.value), scale: 'hour' }]),
@@ -106,24 +140,37 @@ const COUNTED: Rule[] = [
     day,
   ]),
   rule([NUMERAL, 'times'], ([count]) => [recast('count', count)]),
-  rule([NUMERAL, 'form'], ([count, form]) => [recast('amount', form, count.value)]),
-  rule([NUMERAL, ['unit', 'otherUnit']], ([count, unit]) => [recast('mass', unit, count.value * unit.value)]),
-  rule(['number', 'cross'], ([count], { after }) =>
-    is(after, 'span', 'number') || (Number(after?.value) > 6 && is(after, 'amount'))
-      ? null
-      : [recast('count', count)],
+  // "วันละครั้ง" leaves out the one.
+  rule([['everyAfter', 'span'], 'times'], ([lead, times]) =>
+    touches(lead, times) ? [lead, recast('count', times, 1)] : null,
   ),
+  rule([NUMERAL, 'andHalf'], ([count]) => [recast('number', count, count.value + 0.5)]),
+  rule([NUMERAL, 'form'], ([count, form]) => [recast('amount', form, count.value)]),
+  rule(['amount', 'andHalf'], ([amount], { after }) => [
+    recast('amount', amount, is(after, 'form') ? NaN : amount.value + 0.5),
+  ]),
+  // 一片半
+  rule(['amount', 'numberWord'], ([amount, half]) =>
+    half.value < 1 ? [recast('amount', amount, NaN)] : null,
+  ),
+  rule([NUMERAL, ['unit', 'otherUnit']], ([count, unit]) => [recast('mass', unit, count.value * unit.value)]),
+  rule(['number', 'cross'], ([count], { after }) => {
+    const isPackSize = count.value > MOST_TIMES || (is(after, 'amount') && Number(after?.value) > MOST_TIMES);
+    return isPackSize || is(after, 'span', 'number') ? null : [recast('count', count)];
+  }),
   // "1 cp x 3/j"
   rule(['cross', 'number'], ([, count], { after }) =>
     is(after, 'slash', 'per', 'rate') ? [recast('count', count)] : null,
   ),
   // "tab I", "قرص واحد"
-  rule(['form', 'numberWord'], ([form, count]) =>
-    form.end === count.start ? null : [recast('amount', form, count.value)],
+  rule(['form', NUMERAL], ([form, count]) =>
+    touches(form, count) || (is(count, 'number') && count.value > 1)
+      ? null
+      : [recast('amount', form, count.value)],
   ),
-  // "3x1", "take two"
-  rule([['dailyCount', 'verb'], NUMERAL], ([lead, count], { after }) =>
-    is(after, 'word') ? null : [lead, recast('amount', count)],
+  // "3x1", "take one", "and two at night"
+  rule([['dailyCount', 'verb', 'and', 'part', 'evening'], NUMERAL], ([lead, count], { after }) =>
+    is(after, 'word', 'pause') ? null : [lead, recast('amount', count)],
   ),
 ];
 

@@ -55,13 +55,14 @@ function strengthOf({ strength }: Entry, form?: Form): FindingOf<'strength'> {
   return strength?.value && !isTube ? { value: strength.value, tokens: strength.tokens } : null;
 }
 
-function doseOf(
-  directions: Token[],
-  timing: Token[],
-  { perDay }: ReadSchedule,
-  form?: Form,
-): FindingOf<'dose'> {
-  if (perDay > 1 && has(directions, 'total', 'split')) return null;
+/** Whether an amount may be the whole day's, to be divided between doses. */
+function givesDailyTotal(directions: Token[], { customs }: Lexicon): boolean {
+  const isUnmarked = (token: Token, index: number): boolean =>
+    is(token, 'amount') && !is(directions[index - 1], 'count', 'part');
+  return has(directions, 'total', 'split') || (customs.amountsPerDay === true && directions.some(isUnmarked));
+}
+
+function doseOf(directions: Token[], timing: Token[], form?: Form): FindingOf<'dose'> {
   // An amount on another line than the timing, or in a column of its own, may be the amount dispensed.
   const isApart = (index: number): boolean =>
     is(directions[index - 1] ?? directions[index + 1], 'gap', 'dash', 'cross', 'open') &&
@@ -98,6 +99,7 @@ export function readDrug(entry: Entry, lines: Line[], lexicon: Lexicon): ReadDru
   const schedule = scheduleOf(directions, has(entry.columns, 'daysColumn'));
   const form = cite(formOf(entry));
   const strength = cite(strengthOf(entry, form?.value));
+  const isOneDose = schedule && (schedule.perDay === 1 || !givesDailyTotal(directions, lexicon));
   const printed = strength && entry.strength?.isPlain ? null : entry.strength;
   return {
     name: {
@@ -113,7 +115,7 @@ export function readDrug(entry: Entry, lines: Line[], lexicon: Lexicon): ReadDru
         tokens: schedule.type === 'cycle' ? [...timing, ...lengthsOf(directions)] : timing,
       }),
     form: form && { ...form, needsCheck: false },
-    dose: schedule && cite(doseOf(directions, timing, schedule, form?.value)),
+    dose: isOneDose ? cite(doseOf(directions, timing, form?.value)) : null,
     courseDays: schedule && cite(courseOf(directions, schedule)),
   };
 }

@@ -1,6 +1,6 @@
 import { languageOf } from '../languages';
 import { languageOfPieces } from './detectLanguage';
-import { entriesOf } from './entries';
+import { entriesOf, shareGroupDirections } from './entries';
 import { lexiconOf } from './lexicon';
 import { readDrug } from './readDrug';
 import { MAX_TEXT_LENGTH, piecesOf, tidy } from './text';
@@ -22,7 +22,8 @@ export function readPrescription(text: string, uiLocale: string): Prescription {
   const language = detected ?? fallback;
   const lexicon = lexiconOf(language);
   const locale = language === uiLanguage ? uiLocale : language;
-  const drugs = entriesOf(pieces.map((line, index) => tokenize(line, index, lexicon, locale)))
+  const entries = entriesOf(pieces.map((line, index) => tokenize(line, index, lexicon, locale)));
+  const drugs = (language === 'ja' && entries[0]?.isNumbered ? shareGroupDirections(entries) : entries)
     .map((entry) => readDrug(entry, lines, lexicon))
     .filter((drug) => drug.strength ?? drug.printedStrength ?? drug.schedule ?? drug.form);
   return { language, detected: detected !== null, tooLong: false, drugs };

@@ -1,15 +1,14 @@
+import type { Lexicon } from './lexicon';
 import { drop, recast, type Rule, rule } from './rewrite';
-import { DAY_HOURS, is, type Token } from './tokens';
-import { DAY_PARTS } from './types';
+import { DAY_HOURS, has, is, type Token, touches, WEEK_HOURS } from './tokens';
 
 const LENGTH = ['span', 'period'] as const;
 const PER = ['per', 'slash'] as const;
-const NOON = 12 * 60;
 
 const rate = (period: Token, count?: Token): Token => ({ ...period, kind: 'rate', count: count?.value });
 const isOneDay = (token?: Token): boolean => token?.scale === 'day' && token.value === DAY_HOURS;
 const isOneUnit = (span: Token): boolean =>
-  isOneDay(span) || (span.scale === 'week' && span.value === 7 * DAY_HOURS);
+  isOneDay(span) || (span.scale === 'week' && span.value === WEEK_HOURS);
 
 const RATES: Rule[] = [
   // "كل يوم جمعة" is every Friday, not every day.
@@ -31,10 +30,11 @@ const RATES: Rule[] = [
   rule([PER, 'span'], ([, span], { before }) =>
     span.scale === 'hour' || !(Number(before?.value) > 1) ? [rate(span)] : null,
   ),
-  rule(['span', 'slash', ['times', 'count']], ([span]) => [rate(span)]),
+  rule(['span', PER, ['times', 'count']], ([span]) => [rate(span)]),
 ];
 
 const COUNTS: Rule[] = [
+  rule(['upTo', ['count', 'amount', 'rate']], ([limit]) => [recast('unsure', limit)]),
   // "1日3回", "2 tuần 1 lần". In "7 days twice daily" the count belongs to what follows.
   rule([LENGTH, 'count'], ([length, count], { after }) => {
     const isTaken = is(after, 'rate') && isOneDay(after) && after?.count === undefined;
@@ -65,7 +65,23 @@ const COUNTS: Rule[] = [
 
 const days = (count: Token): Token => ({ ...recast('span', count, count.value * DAY_HOURS), scale: 'day' });
 
+/** "21 jours sur 28", "3 weeks out of 4", "1 jour sur 3". */
+function outOf(on: Token, whole: Token): Token[] {
+  const unit = on.scale === 'week' ? WEEK_HOURS : DAY_HOURS;
+  const every = rate(is(whole, 'span') ? whole : { ...on, value: whole.value * unit });
+  return isOneDay(on) ? [every] : [on, every];
+}
+
 const BREAKS: Rule[] = [
+  rule(
+    [
+      ['span', 'course'],
+      ['outOf', 'slash'],
+      ['number', 'span'],
+    ],
+    ([on, , whole]) => outOf(on, whole),
+  ),
+  rule([['span', 'course'], 'outOf'], ([on]) => [recast('unsure', on)]),
   // "21 on, 7 off"
   rule(
     [['number', 'span', 'course'], ['comma', 'slash', 'and', 'then'], 'number', 'pause'],
@@ -82,6 +98,7 @@ const BREAKS: Rule[] = [
     ],
     ([stop, length]) => [recast('pause', stop), recast('span', length)],
   ),
+  rule(['stop', ['for', 'number']], ([stop]) => [recast('pause', stop)]),
   rule(['then', ['rate', 'period'], 'pause'], ([then, length, pause]) => [
     then,
     recast('span', length),
@@ -89,71 +106,36 @@ const BREAKS: Rule[] = [
   ]),
 ];
 
-function inPartOfDay(clock: Token, part: Token): Token[] {
-  const isLate =
-    part.value >= DAY_PARTS.indexOf('afternoon') && clock.value < NOON && !clock.key.startsWith('0');
-  return [recast('clock', clock, clock.value + (isLate ? NOON : 0)), part];
+/** "2 ngày 1 viên" is one every 2 days, but "7 Tage 1x" is one for 7 days. */
+function leadingSpans({ customs }: Lexicon): Rule {
+  if (!customs.intervalFirst)
+    return rule(['span', 'count'], ([span, count]) =>
+      isOneDay(span) ? null : [recast('course', span), count],
+    );
+  return (tokens) =>
+    rule(['span', 'amount'], ([span, amount]) =>
+      span.scale === 'hour' || has(tokens, 'rate', 'dailyCount', 'pause', 'stop')
+        ? null
+        : [rate(span), amount],
+    )(tokens);
 }
 
-const hourAsClock = (span: Token): Token => ({ ...recast('clock', span, span.value * 60), scale: undefined });
-
-const TIMES_OF_DAY: Rule[] = [
-  // "à 8 h et 20 h". "2 hours after food" is too short to be a time of day.
-  rule(['span'], ([span], { before, after }) => {
-    const isListed =
-      is(before, 'to', 'at', 'part', 'evening', 'and', 'dash', 'open') ||
-      is(after, 'part', 'evening', 'and', 'dash');
-    return span.scale === 'hour' && span.value > 4 && span.value < DAY_HOURS && isListed
-      ? [hourAsClock(span)]
-      : null;
-  }),
-  rule(
-    [
-      ['to', 'at', 'per', 'in', 'for', 'every'],
-      ['part', 'evening'],
-    ],
-    ([, part]) => [part],
-  ),
-  rule(['evening', ['comma', 'open'], 'part'], ([evening, , part]) => [evening, part]),
-  rule(['evening', 'amount', 'part'], ([, amount, part], { after }) =>
-    DAY_PARTS[part.value] === 'bedtime' && !is(after, 'amount') ? [part, amount] : null,
-  ),
-  rule(['evening', 'count', 'part'], ([evening, count, part]) => [count, evening, part]),
-  rule(['evening'], ([evening], { after }) =>
-    is(after, 'part') && DAY_PARTS[Number(after?.value)] === 'bedtime' ? [] : [recast('part', evening)],
-  ),
-  (tokens) => {
-    const partLeads = is(
-      tokens.find((token) => is(token, 'part', 'clock')),
-      'part',
-    );
-    const join = partLeads
-      ? rule(['part', 'clock'], ([part, clock]) => inPartOfDay(clock, part))
-      : rule(['clock', 'part'], ([clock, part]) => inPartOfDay(clock, part));
-    return join(tokens);
-  },
-];
-
-/** Joins quantities into rates ("twice a day"), courses ("for 7 days") and times of day. */
-export const RHYTHM_RULES: Rule[] = [
+const NOISE: Rule[] = [
   // "every 2 wccks": an interval whose unit was misread.
   rule(['every', 'number'], ([every]) => [recast('unsure', every)]),
-  drop(
-    'word',
-    'filler',
-    'verb',
-    'of',
-    'release',
-    'form',
-    'numberWord',
-    'start',
-    'drugLabel',
-    'strengthLabel',
-    'header',
-    'oclock',
+  // "on days 1, 8 and 15"
+  rule(['period', 'number', ['comma', 'and']], ([day]) =>
+    day.scale === 'day' ? [day, recast('notDaily', day)] : null,
   ),
-  ...RATES,
-  ...COUNTS,
-  ...BREAKS,
-  ...TIMES_OF_DAY,
+  // The 주 of 자몽주스 is not a week.
+  rule(['word', 'period', 'word'], ([before, syllable, after]) =>
+    /^[주월]$/.test(syllable.key) && touches(before, syllable) && touches(syllable, after) ? [] : null,
+  ),
+  drop('word', 'filler', 'verb', 'of', 'release', 'form', 'numberWord', 'oclock'),
+  drop('start', 'drugLabel', 'strengthLabel', 'header'),
 ];
+
+/** Joins quantities into rates ("twice a day"), courses ("for 7 days") and breaks. */
+export function rhythmRules(lexicon: Lexicon): Rule[] {
+  return [...NOISE, ...RATES, leadingSpans(lexicon), ...COUNTS, ...BREAKS];
+}

@@ -1,4 +1,5 @@
 import { dayPlanOf, isDailyRate } from './dayPlan';
+import { isUnspaced } from './text';
 import { DAY_HOURS, has, is, only, type Token, valuesOf, WEEK_HOURS } from './tokens';
 import type { DayPlan, ReadSchedule } from './types';
 
@@ -15,6 +16,15 @@ export function lengthsOf(directions: Token[]): Token[] {
   return only(directions, 'span', 'course').filter(({ scale }) => scale !== 'hour');
 }
 
+/** A break word beside a length, or two lengths and one dose that are to be repeated. */
+function hasTimedBreak(directions: Token[]): boolean {
+  if (has(directions, 'again') && only(directions, 'amount', 'total', 'mass').length < 2) return true;
+  const isLength = (index: number): boolean => is(directions[index], 'span', 'course');
+  return directions.some(
+    (token, index) => is(token, 'pause', 'stop') && (isLength(index - 1) || isLength(index + 1)),
+  );
+}
+
 /** Hours on and off, from "21 days, then 7 days off" or "for 14 days of every 21". */
 function cycleHours(directions: Token[]): [number, number] | null {
   const lengths = lengthsOf(directions).filter(({ scale }) => scale !== 'month');
@@ -22,7 +32,7 @@ function cycleHours(directions: Token[]): [number, number] | null {
   if (rates.some(({ scale }) => scale === 'month')) return null;
   const hours = [...lengths, ...rates].map(({ value }) => value);
   const whole = Math.max(...hours);
-  if (has(directions, 'pause', 'stop') && lengths.length > 1) {
+  if (hasTimedBreak(directions) && lengths.length > 1) {
     const [on = NaN, off = NaN, ...more] =
       hours.length > 2 ? hours.filter((value) => value !== whole) : hours;
     return more.length === 0 && (hours.length === 2 || on + off === whole) ? [on, off] : null;
@@ -38,14 +48,7 @@ function cycleHours(directions: Token[]): [number, number] | null {
 function cycle(directions: Token[], plan: DayPlan): ReadSchedule | null {
   const [cycleOnDays = NaN, cycleOffDays = NaN] =
     cycleHours(directions)?.map((hours) => hours / DAY_HOURS) ?? [];
-  const isTaper =
-    has(directions, 'then') &&
-    (valuesOf(directions, 'mass').length > 1 ||
-      (is(
-        directions.findLast((token) => is(token, 'stop', 'span', 'course')),
-        'stop',
-      ) &&
-        only(directions, 'then').length > 1));
+  const isTaper = has(directions, 'then') && valuesOf(directions, 'mass').length > 1;
   const isSound =
     isWithin(cycleOnDays, MOST_DAYS) &&
     isWithin(cycleOffDays, MOST_DAYS) &&
@@ -87,6 +90,17 @@ function mayNotBeDaily(directions: Token[], hasDaysColumn: boolean): boolean {
   );
 }
 
+/** "Every 8 hours if dizzy". "عند النوم" has the same word, but names a time. */
+function isConditional(directions: Token[]): boolean {
+  const timedLines = only(directions, 'rate', 'dailyCount', 'part').map(({ line }) => line);
+  return directions.some(
+    (token, index) =>
+      is(token, 'if') &&
+      timedLines.includes(token.line) &&
+      (isUnspaced(token.key) || !is(directions[index + 1], 'part', 'clock', 'meals')),
+  );
+}
+
 function withinDay(directions: Token[], plan: DayPlan): ReadSchedule | null {
   const hourly = only(directions, 'rate').filter(({ scale, count = 1 }) => scale === 'hour' && count === 1);
   const [intervalHours, other] = valuesOf(hourly, 'rate');
@@ -106,6 +120,11 @@ function withinDay(directions: Token[], plan: DayPlan): ReadSchedule | null {
   };
 }
 
+/** A second length on the same line, or a different one on another. The same one again is just the supply. */
+function isAnotherStage(length: Token, previous?: Token): boolean {
+  return previous !== undefined && (length.line === previous.line || length.value !== previous.value);
+}
+
 /** The one schedule that explains all of the directions, if there is one. */
 export function scheduleOf(directions: Token[], hasDaysColumn: boolean): ReadSchedule | null {
   const plan = dayPlanOf(directions);
@@ -113,10 +132,12 @@ export function scheduleOf(directions: Token[], hasDaysColumn: boolean): ReadSch
   const repeating = cycle(directions, plan);
   if (repeating) return repeating;
   const isInStages =
-    valuesOf(lengthsOf(directions), 'span', 'course').length > 1 ||
+    lengthsOf(directions).some((length, index, all) => isAnotherStage(length, all[index - 1])) ||
     (has(directions, 'then') && !has(directions, 'stop'));
   if (isInStages || has(directions, 'pause')) return null;
   if (has(directions, 'weekday')) return weekly(directions, plan);
   if (longRates(directions).length > 0) return everyNDays(directions, plan);
-  return mayNotBeDaily(directions, hasDaysColumn) ? null : withinDay(directions, plan);
+  return mayNotBeDaily(directions, hasDaysColumn) || isConditional(directions)
+    ? null
+    : withinDay(directions, plan);
 }

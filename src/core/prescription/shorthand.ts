@@ -1,10 +1,10 @@
 import type { Lexicon } from './lexicon';
 import { recast, type Rule, rule } from './rewrite';
-import { is, type Token } from './tokens';
+import { is, type Token, touches } from './tokens';
 import { DAY_PARTS, type DayPart } from './types';
 
 const JOIN = ['dash', 'plus'] as const;
-const MOST_TIMES = 6;
+export const MOST_TIMES = 6;
 const MOST_TABLETS = 4;
 
 function slots(cells: Token[], parts: DayPart[]): Token[] | null {
@@ -22,7 +22,7 @@ function slots(cells: Token[], parts: DayPart[]): Token[] | null {
 export const SLOT_RULES: Rule[] = [
   rule(
     ['number', JOIN, 'number', JOIN, 'number', JOIN, 'number', JOIN, 'number'],
-    ([first, , , , , , , dash, last]) => (dash.end === last.start ? [recast('unsure', first)] : null),
+    ([first, , , , , , , dash, last]) => (touches(dash, last) ? [recast('unsure', first)] : null),
   ),
   rule(['number', JOIN, 'number', JOIN, 'number', JOIN, 'number'], ([a, , b, , c, , d], { after }) =>
     is(after, 'period') ? null : slots([a, b, c, d], ['morning', 'noon', 'evening', 'bedtime']),
@@ -33,7 +33,7 @@ export const SLOT_RULES: Rule[] = [
 ];
 
 /** "3x1" is three doses of one in Indonesia and Germany. Thailand writes the same as "1x3". */
-export function timesByAmount({ timesIn2x1 }: Lexicon): Rule {
+export function timesByAmount({ customs: { timesIn2x1 } }: Lexicon): Rule {
   return rule(['number', 'cross', 'number'], ([first, , second], { after }) => {
     if (is(after, 'period', 'times', 'pack') || first.value > MOST_TIMES) return null;
     if (is(after, 'unit') || after?.doseUnit === 'mL' || after?.doseUnit === 'drop')

@@ -45,7 +45,13 @@ function endOfDivisor(tokens: Token[], from: number): number {
   return isRelease || is(divisor, 'form', 'labUnit', 'unit', 'strengthLabel', 'pack') ? index + 1 : from;
 }
 
-export function strengthAt(tokens: Token[], from: number): Strength | null {
+/** Chinese labels put the volume first: "2ml:250mg". */
+function startsWithVolume(tokens: Token[], from: number): boolean {
+  return is(tokens[from], 'number') && tokens[from + 1]?.doseUnit === 'mL' && is(tokens[from + 2], 'colon');
+}
+
+export function strengthAt(tokens: Token[], start: number): Strength | null {
+  const from = startsWithVolume(tokens, start) ? start + 3 : start;
   const amountsEnd = endOfAmounts(tokens, from);
   if (amountsEnd === null) return null;
   const to = endOfDivisor(tokens, amountsEnd);
@@ -54,10 +60,10 @@ export function strengthAt(tokens: Token[], from: number): Strength | null {
   const unit = amountsEnd === from + 2 && !number?.key.includes('/') ? printedUnit?.unit : undefined;
   const value = unit && amount > 0 ? { amount, unit } : null;
   return {
-    from,
+    from: start,
     to,
     value,
-    isPlain: value !== null && to === amountsEnd,
+    isPlain: value !== null && from === start && to === amountsEnd,
     isLabValue: is(tokens[to - 1], 'labUnit'),
   };
 }

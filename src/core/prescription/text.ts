@@ -17,6 +17,7 @@ const LATIN = 'a-zA-Z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\u0391-\u03c9\u1e00-
 const ARABIC = '\u0621-\u065f\u0670-\u06d3';
 
 const DATE = String.raw`\d{4}[-/.]\d\d?[-/.]\d\d?|(?:0?[1-9]|[1-3]\d)[-/.](?:0?[1-9]|[1-3]\d)[-/.](?:\d{4}|[2-7]\d)(?![\d.,]| ?[mM][gG])`;
+const DATE_IN_WORDS = String.raw`(?:\d{1,4} ?[年년] ?)?\d\d? ?[月월] ?\d\d? ?[日일]`;
 const CLOCK = String.raw`\d\d?[:h][0-5]\d(?!\d)`;
 const SPACED_THOUSANDS = String.raw`(?<![a-zA-Z])(?:\d{1,3}(?: 000){1,2}|[12] \d\d0)(?!\d)`;
 const FRACTION = String.raw`(?:(?<![-\d] ?)1 )?(?:1/[24]|3/4)(?![\d/]|[.,]\d)`;
@@ -24,6 +25,7 @@ const NUMBER = String.raw`(?:(?<=^| )\.)?\d+(?:[.,٫٬]\d+)*`;
 const PIECE = new RegExp(
   [
     DATE,
+    DATE_IN_WORDS,
     CLOCK,
     SPACED_THOUSANDS,
     FRACTION,
@@ -35,6 +37,7 @@ const PIECE = new RegExp(
   ].join('|'),
   'g',
 );
+const ASCII = /^[ -~]*$/;
 const MARKS = new RegExp(`[\u0300-\u036f\u0640\u064b-\u065f\u0670${THAI_MARKS}]`, 'g');
 const LETTER = new RegExp(`^[${LATIN}${ARABIC}${UNSPACED}]`);
 const UNSPACED_LETTER = new RegExp(`^[${UNSPACED}]`);
@@ -63,12 +66,9 @@ export const hasArabic = (text: string): boolean => ARABIC_SCRIPT.test(text);
 
 /** Drops what recognition and typists lose: case, accents, Thai and Arabic marks, umlauts. */
 export function fold(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(MARKS, '')
-    .normalize('NFC')
-    .replace(/[đßةىμำ]|[aou]e/g, (letter) => SAME_LETTER[letter] ?? letter);
+  const lower = text.toLowerCase();
+  const bare = ASCII.test(lower) ? lower : lower.normalize('NFD').replace(MARKS, '').normalize('NFC');
+  return bare.replace(/[đßةىμำ]|[aou]e/g, (letter) => SAME_LETTER[letter] ?? letter);
 }
 
 /** Repairs digits read as letters in front of a unit: "5OO mg", "l0 mg". */

@@ -2,7 +2,7 @@ import { parseNumber } from '../numbers';
 import type { Lexicon } from './lexicon';
 import { type Phrase, phrasesOf } from './phrases';
 import { isLetters, type Piece } from './text';
-import type { Kind, Meaning, Token } from './tokens';
+import { is, type Kind, type Meaning, type Token } from './tokens';
 
 const PUNCTUATION: [string, Kind][] = [
   [',،、', 'comma'],
@@ -12,6 +12,10 @@ const PUNCTUATION: [string, Kind][] = [
   [')]」】〕》>', 'close'],
   ['|│', 'gap'],
 ];
+
+const DATE = /^\d+[-/.]\d\d?[-/.]\d+$|[日일]$/;
+/** Common or Buddhist era. */
+const YEAR = /^(?:20[2-9]|25[6-9])\d$/;
 
 function readNumber(key: string, next: Phrase | undefined, locale: string): number {
   const parsed = parseNumber(key, { locale });
@@ -26,7 +30,8 @@ function readUnlisted(key: string, next: Phrase | undefined, locale: string): Me
     return { kind: PUNCTUATION.find(([marks]) => key && marks.includes(key))?.[1] ?? 'mark', value: NaN };
   const [, hours, minutes] = /^(\d+)[:h](\d+)$/.exec(key) ?? [];
   if (hours) return { kind: 'clock', value: 60 * Number(hours) + Number(minutes) };
-  if (/^\d+[-/.]\d\d?[-/.]\d+$/.test(key)) return { kind: 'date', value: NaN };
+  if (DATE.test(key) || (YEAR.test(key) && !is(next?.meanings?.[0], 'unit')))
+    return { kind: 'date', value: NaN };
   return { kind: 'number', value: readNumber(key, next, locale) };
 }
 

@@ -9,6 +9,8 @@ export const PLAIN_KINDS = [
   'strengthLabel',
   'quantity',
   'aside',
+  'notice',
+  'lunchOrMeal',
   'notDrug',
   'stopped',
   'start',
@@ -17,11 +19,16 @@ export const PLAIN_KINDS = [
   'stop',
   'pause',
   'cycle',
+  'again',
   'unsure',
+  'if',
   'notDaily',
   'then',
   'of',
+  'outOf',
+  'upTo',
   'and',
+  'andHalf',
   'or',
   'to',
   'hourly',
@@ -113,6 +120,10 @@ export function only(tokens: readonly Token[], ...kinds: Kind[]): Token[] {
 
 export function has(tokens: readonly Meaning[], ...kinds: Kind[]): boolean {
   return tokens.some((token) => kinds.includes(token.kind));
+}
+
+export function touches(left?: Piece, right?: Piece): boolean {
+  return left !== undefined && left.end === right?.start;
 }
 
 /** The different values of some kinds of token, in rising order. */

@@ -27,6 +27,9 @@ export const MEANINGS = {
   day: [day],
   week: [week],
   month: [month],
+  daysOff: [day, { kind: 'pause', value: NaN }],
+  weeksOff: [week, { kind: 'pause', value: NaN }],
+  forDays: [day, { kind: 'forAfter', value: NaN }],
   twoDays: [two(day, 'span')],
   twoWeeks: [two(week, 'span')],
   twoMonths: [two(month, 'span')],
@@ -70,6 +73,7 @@ export const MEANINGS = {
   mg: [{ kind: 'unit', value: 1, unit: 'mg' }],
   gram: [{ kind: 'unit', value: 1000, unit: 'mg' }],
   mcg: [{ kind: 'unit', value: 1, unit: 'mcg' }],
+  tenThousandIu: [{ kind: 'unit', value: 10_000, unit: 'IU' }],
   iu: [{ kind: 'unit', value: 1, unit: 'IU' }],
 } satisfies Record<string, Meaning[]>;
 
@@ -80,8 +84,10 @@ export interface WordList {
   /**
    * - `header`: the page's own words (patient, doctor, date). They end a drug's directions.
    * - `aside`: a clause that is not about taking the drug (follow-up, refills, a maximum).
+   * - `notice`: opens or marks a sentence of general advice, opening hours or warnings.
    * - `notDrug`: a line or section whose names are not to be taken (allergies, lab values, diet).
    * - `unsure`: as needed, tapers and exceptions. They leave any schedule blank.
+   * - `if`: a condition. Beside the timing it means as needed.
    * - `notDaily`: words that rule out a daily schedule without giving another.
    * - `everyAfter`, `forAfter`: "every" and "for" where they follow the period.
    * - `apart`: "every" for hours and weeks, but ambiguous for days.
@@ -94,6 +100,10 @@ export interface WordList {
   weekdays?: Phrases[];
   /** From Monday. They mean other things too, so they count only in a list of days. */
   shortDays?: Phrases[];
+  /** "2 days 1 tablet" means one every 2 days. */
+  intervalFirst?: boolean;
+  /** An amount is the whole day's, unless it is marked as one dose's. */
+  amountsPerDay?: boolean;
   /** Particles that are written joined to the next word. */
   prefixes?: Phrases;
   /** Which number of "2x1" is the doses a day. Where custom varies, only "Nx1" is read. */
