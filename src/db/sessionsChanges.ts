@@ -1,8 +1,19 @@
+import { inArray } from 'drizzle-orm';
+import { editedSession, newSessions, type SessionDraft } from '../core/dialysis/draft';
 import { plannedSession, withoutDoubles, type SessionPlan } from '../core/dialysis/plan';
-import type { SessionSource } from '../core/dialysis/session';
-import type { Instant } from '../core/time';
+import { doubtsAbout, pressuresToReport, type Doubt, type Pressure } from '../core/dialysis/readings';
+import { followEdit, type Scope } from '../core/dialysis/series';
+import type { Session, SessionSource, SessionStatus } from '../core/dialysis/session';
+import { changed, isLogged } from '../core/dialysis/status';
+import type { Instant, Moment } from '../core/time';
 import type { Db } from './database';
-import { saveSessions, sessionsAround } from './sessions';
+import { saveRows } from './saveRows';
+import { deletedSessions, sessions } from './schema';
+import { findSession, followingSessions, saveSessions, sessionsAround, weightBefore } from './sessions';
+
+async function thatFit(db: Db, rows: readonly Session[]): Promise<Session[]> {
+  return withoutDoubles(rows, await sessionsAround(db, rows));
+}
 
 /** Creates planned sessions as one series, leaving out those already there. Returns how many it made. */
 export async function addPlannedSessions(
@@ -12,7 +23,89 @@ export async function addPlannedSessions(
 ): Promise<number> {
   const seriesId = plans.length > 1 ? newId() : null;
   const planned = plans.map((plan) => plannedSession(plan, { id: newId(), seriesId, source }, now));
-  const fresh = withoutDoubles(planned, await sessionsAround(db, plans));
+  const fresh = await thatFit(db, planned);
   await saveSessions(db, fresh);
   return fresh.length;
+}
+
+export interface SaveAnswers {
+  /** The unlikely values are right. */
+  confirmed?: boolean;
+  scope?: Scope;
+}
+
+/** Only `saved` wrote anything. `doubts` and `scope` are questions: save again with the answer. */
+export type SaveOutcome =
+  | { kind: 'timeTaken' }
+  | { kind: 'doubts'; doubts: Doubt[] }
+  | { kind: 'scope'; following: Session[] }
+  | { kind: 'saved'; count: number; pressures: Pressure[] };
+
+/** The session in the editor, and every row to write. No rows means that its time is taken. */
+interface Change {
+  session: Session;
+  rows: Session[];
+}
+
+async function additionOf(db: Db, planned: [Session, ...Session[]]): Promise<Change> {
+  const [session] = planned;
+  const rows = await thatFit(db, planned);
+  return { session, rows: isLogged(session) && !rows.includes(session) ? [] : rows };
+}
+
+async function editOf(db: Db, saved: Session, draft: SessionDraft, moment: Moment): Promise<Change> {
+  const session = editedSession(saved, draft, moment);
+  const following = followEdit(saved, session, await followingSessions(db, saved), moment);
+  const rows = await thatFit(db, [session, ...following]);
+  if (rows.includes(session)) return { session, rows };
+  // A merge can leave two sessions at one time, and each must still be open to logging.
+  return { session, rows: session.scheduledStart === saved.scheduledStart ? [session, ...rows] : [] };
+}
+
+/** Adds the session `id` with its repeats, or edits it when it exists. */
+export async function saveDraft(
+  db: Db,
+  { id, draft, newId, confirmed, scope }: SaveAnswers & { id: string; draft: SessionDraft; newId(): string },
+  moment: Moment,
+): Promise<SaveOutcome> {
+  const saved = await findSession(db, id);
+  const { session, rows } = saved
+    ? await editOf(db, saved, draft, moment)
+    : await additionOf(db, newSessions(id, draft, newId, moment));
+  if (rows.length === 0) return { kind: 'timeTaken' };
+
+  const doubts = confirmed ? [] : doubtsAbout(session, saved, await weightBefore(db, session));
+  if (doubts.length > 0) return { kind: 'doubts', doubts };
+  if (saved && rows.length > 1 && !scope) return { kind: 'scope', following: rows.slice(1) };
+
+  const written = scope === 'one' ? [session] : rows;
+  await saveSessions(db, written);
+  return { kind: 'saved', count: written.length, pressures: pressuresToReport(session, saved, moment.now) };
+}
+
+export async function setSessionStatus(
+  db: Db,
+  id: string,
+  status: SessionStatus,
+  now: Instant,
+): Promise<void> {
+  const session = await findSession(db, id);
+  if (session) await saveSessions(db, [changed(session, {}, status, now)]);
+}
+
+/** The ids that "this and following" deletes besides the session itself: never one with anything logged. */
+export async function deletableAfter(db: Db, session: Session): Promise<string[]> {
+  return (await followingSessions(db, session)).filter((later) => !isLogged(later)).map(({ id }) => id);
+}
+
+export async function deleteSession(db: Db, id: string, scope: Scope, now: Instant): Promise<void> {
+  const session = await findSession(db, id);
+  if (!session) return;
+  const ids = [id, ...(scope === 'following' ? await deletableAfter(db, session) : [])];
+  await db.delete(sessions).where(inArray(sessions.id, ids));
+  await saveRows(
+    db,
+    deletedSessions,
+    ids.map((gone) => ({ id: gone, deletedAt: now })),
+  );
 }

@@ -1,5 +1,8 @@
-import type { Instant } from '../time';
-import { NO_MEASUREMENTS, sessionEnd, type Session } from './session';
+import { byId, groupBy } from '../lists';
+import { DAY, type Instant } from '../time';
+import { NO_MEASUREMENTS, sessionEnd, type Session, type SessionType } from './session';
+
+export const USUAL_DURATION_MIN: Record<SessionType, number> = { hemo: 240, peritoneal: 30 };
 
 /** When a session takes place, and which kind it is. */
 export type Slot = Pick<Session, 'type' | 'scheduledStart' | 'durationMin'>;
@@ -38,11 +41,19 @@ export function doubles(existing: Session, slot: Slot): boolean {
   );
 }
 
-/** The sessions that double neither an existing one nor each other. */
+/** The new or changed sessions that double neither an existing one nor each other. */
 export function withoutDoubles(sessions: readonly Session[], existing: readonly Session[]): Session[] {
-  const all = [...existing];
-  for (const session of sessions) {
-    if (!all.some((other) => doubles(other, session))) all.push(session);
-  }
-  return all.slice(existing.length);
+  const dayOf = ({ scheduledStart }: Slot): number => Math.floor(scheduledStart / DAY);
+  const days = groupBy(existing, dayOf);
+  const current = byId(existing);
+  return sessions.filter((session) => {
+    const day = dayOf(session);
+    const others = [day - 1, day, day + 1]
+      .flatMap((near) => days.get(near) ?? [])
+      .filter((other) => other.id !== session.id && current.get(other.id) === other);
+    if (others.some((other) => doubles(other, session))) return false;
+    current.set(session.id, session);
+    days.set(day, [session, ...(days.get(day) ?? [])]);
+    return true;
+  });
 }

@@ -1,14 +1,12 @@
 import * as z from 'zod';
 import { MAX_NOTES_LENGTH, between, problem, textUpTo, wholeBetween } from '../validation';
+import { MAX_ML, PRESSURES } from './readings';
 import { SESSION_TYPES, type Measurements } from './session';
 
-export const MAX_FLUID_ML = 8000;
-export const MAX_EXCHANGE_ML = 30_000;
 const MAX_LEAD_MIN = 7 * 1440;
 
 const systolic = wholeBetween(60, 260).nullable();
 const diastolic = wholeBetween(30, 160).nullable();
-const exchange = wholeBetween(0, MAX_EXCHANGE_ML).nullable();
 const weight = between(20, 300)
   .refine((kg) => Number(kg.toFixed(2)) === kg, problem('dialysis.problems.twoDecimals'))
   .nullable();
@@ -26,17 +24,12 @@ export const sessionFields = z.object({
   weightPreKg: weight,
   weightPostKg: weight,
   targetWeightKg: weight,
-  fluidRemovedMl: wholeBetween(0, MAX_FLUID_ML).nullable(),
-  fillMl: exchange,
-  drainMl: exchange,
+  fluidRemovedMl: wholeBetween(0, MAX_ML.fluidRemovedMl).nullable(),
+  fillMl: wholeBetween(0, MAX_ML.fillMl).nullable(),
+  drainMl: wholeBetween(0, MAX_ML.drainMl).nullable(),
   wellness: wholeBetween(1, 5).nullable(),
   notes: textUpTo(MAX_NOTES_LENGTH),
 });
-
-const PRESSURES = [
-  ['bpPreSys', 'bpPreDia'],
-  ['bpPostSys', 'bpPostDia'],
-] as const;
 
 /** A blood pressure needs both numbers, the first above the second. */
 export function checkPressures(values: Measurements, context: z.RefinementCtx): void {

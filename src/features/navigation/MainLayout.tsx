@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useObservable, useRuntime } from '../../runtime';
+import { RemindedSession } from '../dialysis';
 import { ReminderSheet } from '../today';
 
 export function MainLayout(): ReactNode {
@@ -11,6 +12,9 @@ export function MainLayout(): ReactNode {
       <Stack screenOptions={{ headerShown: false }} />
       {reminder?.targetType === 'dose' && (
         <ReminderSheet doseIds={reminder.doseIds} onClose={() => opened.set(null)} />
+      )}
+      {reminder?.targetType === 'session' && (
+        <RemindedSession id={reminder.targetId} onOpened={() => opened.set(null)} />
       )}
     </>
   );

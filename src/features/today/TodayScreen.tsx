@@ -5,9 +5,11 @@ import { agendaOf } from '../../core/doses/agenda';
 import type { Course } from '../../core/doses/course';
 import { loadCourses } from '../../db/courses';
 import { recentAdherence } from '../../db/doses';
+import { sessionsToday, type SessionsToday } from '../../db/sessionsToday';
 import { EmptyNotice, HeaderPage, Loaded } from '../../design';
 import { useWording } from '../../i18n';
 import { useMoment, useRecords, useSettings } from '../../runtime';
+import { TodaySessions } from '../dialysis';
 import { AddMedicationButton } from '../medications';
 import { Agenda } from './Agenda';
 import { ReminderBanner, StockBanners } from './Banners';
@@ -15,7 +17,13 @@ import { CycleBreaks } from './CycleBreaks';
 import { HormoneCard } from './HormoneCard';
 import { Overview } from './Overview';
 
-function Day({ courses, adherence }: { courses: Course[]; adherence: Adherence }): ReactNode {
+interface DayProps {
+  courses: Course[];
+  adherence: Adherence;
+  sessions: SessionsToday | null;
+}
+
+function Day({ courses, adherence, sessions }: DayProps): ReactNode {
   const { t } = useWording();
   const { mode } = useSettings();
   const slots = agendaOf(courses, useMoment());
@@ -23,6 +31,7 @@ function Day({ courses, adherence }: { courses: Course[]; adherence: Adherence }
   return (
     <>
       {mode === 'hrt' && <HormoneCard courses={courses} />}
+      {sessions && <TodaySessions {...sessions} />}
       <Overview courses={courses} adherence={adherence} />
       <ReminderBanner />
       <StockBanners courses={courses} />
@@ -44,9 +53,11 @@ function Day({ courses, adherence }: { courses: Course[]; adherence: Adherence }
 export function TodayScreen(): ReactNode {
   const { t, format } = useWording();
   const { today } = useMoment();
-  const query = useRecords(['today'], async (db, moment) => ({
+  const kidney = useSettings().mode === 'kidney';
+  const query = useRecords(['today', kidney], async (db, moment) => ({
     courses: await loadCourses(db, moment),
     adherence: await recentAdherence(db, moment),
+    sessions: kidney ? await sessionsToday(db, moment) : null,
   }));
   return (
     <HeaderPage title={t('common.today')} subtitle={format.date(today, 'long')}>
