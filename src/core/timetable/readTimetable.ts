@@ -7,7 +7,8 @@ import { readColumns } from './document/columns';
 import { entriesOf, typeIn, type Entry } from './document/entries';
 import { dropOtherVisits } from './document/otherVisits';
 import { sentencesOf, type Sentence } from './document/sentences';
-import { sessionDaysOf, type SessionDay } from './document/sessionDays';
+import type { SessionDay } from './document/listedDays';
+import { sessionDaysOf } from './document/sessionDays';
 import { timingOf } from './document/timing';
 
 export const MAX_TEXT_LENGTH = 10_000;
@@ -95,7 +96,7 @@ export function readTimetable(
   const order = dayMonthOrder(everything, locale, today);
   const orderAssumed = order.assumed && hasSwappableDate(sentences);
   const monthFirst = orderAssumed && answers.swapDayMonth ? !order.monthFirst : order.monthFirst;
-  const calendar = calendarOf(sentences, { monthFirst, today });
+  const calendar = calendarOf(sentences, monthFirst, today);
 
   const pageType = typeIn(sentences.flatMap(({ tokens }) => tokens));
   const isPeritoneal = pageType === 'peritoneal';

@@ -1,4 +1,4 @@
-import { is, mentions, type Token } from '../text/token';
+import { is, mentions, weekdaysIn, type Token } from '../text/token';
 import { DIALYSIS_WORDS, type Sentence } from './sentences';
 
 const LABEL_REACH = 8;
@@ -31,27 +31,36 @@ function beforehand(tokens: Token[], index: number): Token[] {
   return previous && is(previous, 'time') && tokens[index]?.glued ? [previous] : [];
 }
 
-/** From a word such as "reception" or "blood test" until the sentence returns to dialysis. */
+/** Whether the sentence turns back to dialysis here: by name, with thrice-weekly days or with a form's next field. */
+function returnsToDialysis(tokens: Token[], at: number, hasDropped: boolean): boolean {
+  const token = tokens[at];
+  const countsSessions = token?.fact?.kind === 'length' && token.fact.unit === 'sessionUnit';
+  const isNamed =
+    is(token, 'weekly', 'shift', 'shiftWord', ...DIALYSIS_WORDS) && !is(tokens[at - 1], 'other');
+  const isNextField =
+    !hasDropped && is(token, 'from', 'lasting') && mentions(tokens.slice(at, at + 3), 'colon');
+  return isNamed || countsSessions || isNextField || weekdaysIn(token).length === 3;
+}
+
+/** From a word such as "reception" or "blood test" until its bracket closes or the subject changes. */
 function otherBusiness(tokens: Token[]): Token[] {
   const dropped: Token[] = [];
-  let aside: { bracketed: boolean; hasValue: boolean } | undefined;
+  let aside: { cue: Token; bracketed: boolean } | undefined;
   let bracketed = false;
-  for (const token of tokens) {
+  let keepsTime = false;
+  for (const [at, token] of tokens.entries()) {
     if (is(token, 'open', 'close')) bracketed = is(token, 'open');
-    if (is(token, 'other')) aside = { bracketed, hasValue: false };
-    else if (aside?.bracketed ? !bracketed : aside?.hasValue && is(token, ...DIALYSIS_WORDS))
-      aside = undefined;
-    if (aside && (token.fact || is(token, 'number'))) {
-      aside.hasValue = true;
-      dropped.push(token);
-    }
+    const isOver = aside?.bracketed
+      ? !bracketed
+      : is(aside?.cue, 'other') && returnsToDialysis(tokens, at, !!dropped.at(-1)?.fact);
+    const isItsValue = aside?.cue === tokens[at - 2] && is(tokens[at - 1], 'colon');
+    if (is(token, 'other', 'former')) aside = { cue: token, bracketed };
+    else if (isOver && !isItsValue) aside = undefined;
+    if (aside && (token.fact || is(token, 'number'))) dropped.push(token);
+    else keepsTime ||= is(token, 'time');
   }
-  // A word that has explained what follows it casts no doubt on what came before.
-  const leadsRow = !mentions(
-    tokens.filter((token) => !dropped.includes(token)),
-    'time',
-  );
-  return dropped.length > 0 && !leadsRow
+  // A word that has explained what follows it casts no doubt on the session before it.
+  return dropped.length > 0 && keepsTime
     ? [...dropped, ...tokens.filter((token) => is(token, 'other'))]
     : dropped;
 }
@@ -75,6 +84,16 @@ function spreadHeadings(sentences: Sentence[]): Sentence[] {
   });
 }
 
+/** Beside a heading such as "February 2027", a month amid unknown words is a name. */
+function monthsInNames(tokens: Token[]): Token[] {
+  if (hasSchedule(tokens) || mentions(tokens, 'monthUnit')) return [];
+  const isAmidWords = (at: number): boolean => is(tokens[at - 1], 'plain') || is(tokens[at + 1], 'plain');
+  const isListed = (at: number): boolean => is(tokens[at + 2], 'month');
+  return tokens.filter(
+    ({ fact }, at) => fact?.kind === 'month' && !fact.year && isAmidWords(at) && !isListed(at),
+  );
+}
+
 function without(sentences: Sentence[], find: (tokens: Token[]) => Token[]): Sentence[] {
   return sentences.map((sentence) => {
     const dropped = new Set(find(sentence.tokens));
@@ -87,7 +106,10 @@ export function dropAsides(sentences: Sentence[]): Sentence[] {
   const unstamped = without(spreadHeadings(sentences), (tokens) =>
     tokens.flatMap((_, at) => stamped(tokens, at)),
   );
-  const relevant = without(unstamped, otherBusiness);
+  const hasFullMonth = unstamped.some(({ tokens }) =>
+    tokens.some(({ fact }) => fact?.kind === 'month' && fact.year),
+  );
+  const relevant = without(hasFullMonth ? without(unstamped, monthsInNames) : unstamped, otherBusiness);
   const punctual = without(relevant, (tokens) => tokens.flatMap((_, at) => beforehand(tokens, at)));
   // When the time to arrive is the only one printed, it is the appointment.
   return punctual.some(({ tokens }) => mentions(tokens, 'time')) ? punctual : relevant;

@@ -1,7 +1,16 @@
 import { languageOf } from '../../languages';
 import { sortBy, sum } from '../../lists';
-import { addDays, addMonths, daysBetween, makeDate, monthOf, weekdayOf, type LocalDate } from '../../time';
-import { within, type PrintedDate, type Token } from '../text/token';
+import {
+  addDays,
+  addMonths,
+  daysBetween,
+  isLocalDate,
+  makeDate,
+  monthOf,
+  weekdayOf,
+  type LocalDate,
+} from '../../time';
+import { within, type Fact, type PrintedDate, type Token } from '../text/token';
 import type { Sentence } from './sentences';
 
 const MONTH_FIRST_REGIONS = /[-_](US|PH|PR)\b/i;
@@ -9,11 +18,6 @@ const DAYS_BACK = 400;
 const DAYS_AHEAD = 800;
 /** A schedule looks ahead, so a date without a year is sought around a day this far off. */
 const LOOK_AHEAD = 60;
-
-export interface Reading {
-  monthFirst: boolean;
-  today: LocalDate;
-}
 
 export function printedDates({ fact }: Token): PrintedDate[] {
   if (fact?.kind === 'range') return [fact.from, fact.to];
@@ -60,20 +64,50 @@ export function dayMonthOrder(
   return { monthFirst: assumed ? localeIsMonthFirst(locale) : lead > 0, assumed };
 }
 
-function dayOfMonth(day: number, beside: LocalDate, monthsOn: number): LocalDate | undefined {
-  const [year = 0, month = 0] = addMonths(monthOf(beside), monthsOn).split('-').map(Number);
-  return makeDate(year, month, day) ?? undefined;
+/** The day in the first of these months, counted from that of `beside`, in which it has its printed weekday. */
+function dayNear(
+  { day, weekday }: PrintedDate,
+  beside: LocalDate,
+  monthsOn: number[],
+): LocalDate | undefined {
+  return (weekday ? monthsOn : monthsOn.slice(0, 1))
+    .map((count) => `${addMonths(monthOf(beside), count)}-${String(day).padStart(2, '0')}`)
+    .find((date) => isLocalDate(date) && (!weekday || weekdayOf(date) === weekday));
+}
+
+/** What a date that is not printed in full takes its year and month from. */
+interface Bearings {
+  monthFirst: boolean;
+  near: LocalDate;
+  /** The month heading or the date above. */
+  above?: LocalDate;
+  /** The date before it in the sentence, and whether that named its month first. */
+  previous?: { date: LocalDate; leads: boolean };
+}
+
+/** "20, 23 and 27 January" look ahead for their month; "January 20, 23" and rows under a heading look back. */
+function borrowMonth(
+  printed: PrintedDate,
+  next: PrintedDate | undefined,
+  bearings: Bearings,
+): LocalDate | undefined {
+  const { monthFirst, near, above, previous } = bearings;
+  const daysPast = (date: LocalDate): number => printed.day - Number(date.slice(8));
+  const ahead = next && next.order !== 'monthFirst' && !previous?.leads && complete(next, monthFirst, near);
+  if (ahead) return dayNear(printed, ahead, daysPast(ahead) > 3 ? [-1, 0] : [0, -1]);
+  if (previous) return dayNear(printed, previous.date, daysPast(previous.date) < -20 ? [1, 0] : [0, 1, -1]);
+  return above && dayNear(printed, above, [0, 1, -1]);
 }
 
 /** The calendar date of each printed one, and the first day of each month. Dates far from today are left out. */
-export type Calendar = Map<object, LocalDate>;
+export type Calendar = Map<Fact, LocalDate>;
 
-export function calendarOf(sentences: Sentence[], { monthFirst, today }: Reading): Calendar {
+export function calendarOf(sentences: Sentence[], monthFirst: boolean, today: LocalDate): Calendar {
   const calendar: Calendar = new Map();
   let latest: LocalDate | undefined;
   let heading: LocalDate | undefined;
 
-  function place(fact: object, date: LocalDate | undefined): LocalDate | undefined {
+  function place(fact: Fact, date: LocalDate | undefined): LocalDate | undefined {
     if (!date || !within(daysBetween(today, date), -DAYS_BACK, DAYS_AHEAD)) return undefined;
     calendar.set(fact, date);
     latest = date;
@@ -83,40 +117,28 @@ export function calendarOf(sentences: Sentence[], { monthFirst, today }: Reading
   for (const { tokens } of sentences) {
     const dates = tokens.flatMap(printedDates);
     const withYear = dates.find(({ year, month }) => year && month);
-    const near = (withYear && complete(withYear, monthFirst, today)) ?? latest ?? addDays(today, LOOK_AHEAD);
-    let previous: { date: LocalDate; leads: boolean } | undefined;
-
-    /** "20, 23 and 27 January" look ahead for their month; "January 20, 23" and rows under a heading look back. */
-    const borrowMonth = (printed: PrintedDate): LocalDate | undefined => {
-      const next = dates.slice(dates.indexOf(printed)).find(({ month }) => month);
-      const ahead =
-        next && next.order !== 'monthFirst' && !previous?.leads && complete(next, monthFirst, near);
-      if (ahead) return dayOfMonth(printed.day, ahead, printed.day > Number(ahead.slice(8)) ? -1 : 0);
-      if (previous)
-        return dayOfMonth(
-          printed.day,
-          previous.date,
-          Number(previous.date.slice(8)) - printed.day > 20 ? 1 : 0,
-        );
-      const month = heading ?? latest;
-      const choices = month ? [0, 1].map((monthsOn) => dayOfMonth(printed.day, month, monthsOn)) : [];
-      return choices.find((date) => date && (!printed.weekday || weekdayOf(date) === printed.weekday));
-    };
-
+    const near =
+      (withYear && place(withYear, complete(withYear, monthFirst, today))) ??
+      latest ??
+      addDays(today, LOOK_AHEAD);
+    let previous: Bearings['previous'];
     for (const token of tokens) {
-      const { fact } = token;
-      if (fact?.kind === 'month') {
-        heading = place(fact, complete({ ...fact, kind: 'date', day: 1 }, false, near)) ?? heading;
+      if (token.fact?.kind === 'month') {
+        heading =
+          place(token.fact, complete({ ...token.fact, kind: 'date', day: 1 }, false, near)) ?? heading;
         previous = undefined;
       }
       for (const printed of printedDates(token)) {
+        const next = dates.slice(dates.indexOf(printed)).find(({ month }) => month);
+        const bearings = { monthFirst, near, above: heading ?? latest, previous };
         const date = place(
           printed,
-          printed.month ? complete(printed, monthFirst, near) : borrowMonth(printed),
+          printed.month ? complete(printed, monthFirst, near) : borrowMonth(printed, next, bearings),
         );
-        const leads = printed.month ? printed.order === 'monthFirst' : (previous?.leads ?? false);
-        if (date) previous = { date, leads };
-        if (date && printed.month && date > today) heading = undefined;
+        if (!date) continue;
+        previous = { date, leads: printed.month ? printed.order === 'monthFirst' : !!previous?.leads };
+        // The date of the letter does not end a month's heading.
+        if (printed.month && date > today) heading = undefined;
       }
     }
   }

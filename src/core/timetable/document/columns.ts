@@ -1,29 +1,30 @@
+import { daysBetween } from '../../time';
 import { spanning } from '../grammar/times';
-import { is, mentions, within, type PrintedTime } from '../text/token';
+import { transpose } from './grids';
+import { is, mentions, within, type PrintedTime, type Token } from '../text/token';
 import { hasDays, typeIn, type Entry } from './entries';
 
 const SHORTEST_SESSION = 120;
 const LONGEST_SESSION = 12 * 60;
 const EVENING = 19 * 60;
 
+const DURATION_WORDS = ['lasting', 'hours', 'minutes'] as const;
+
 const isTimesOnly = (entry: Entry): boolean => entry.times.length > 0 && !hasDays(entry);
 
 /** Reads times that stand side by side, as under "Pick-up, On, Off" or "Start, Length", as one session. */
-function joinTimes(times: PrintedTime[]): PrintedTime[] {
+function joinTimes(times: PrintedTime[], hasDurations: boolean): PrintedTime[] {
   const [first, second, ...rest] = times;
   if (!first || !second || times.length > 4) return times;
   if (first.durationMin) return second.durationMin ? times : [first];
-  if (within(second.minutes - first.minutes, 0, SHORTEST_SESSION - 1)) return joinTimes([second, ...rest]);
+  if (within(second.minutes - first.minutes, 0, SHORTEST_SESSION - 1))
+    return joinTimes([second, ...rest], hasDurations);
   const span = spanning(first, second);
   const isLength = within(second.minutes, SHORTEST_SESSION, 330) && !second.shift && first.minutes < EVENING;
-  if (isLength && (span.durationMin ?? 0) > 330) return [{ ...first, durationMin: second.minutes }];
+  const isNoEnd =
+    (span.durationMin ?? 0) > 330 || (rest.length === 0 && hasDurations) || (first.settled && !first.shift);
+  if (isLength && isNoEnd) return [{ ...first, durationMin: second.minutes }];
   return within(span.durationMin ?? 0, SHORTEST_SESSION, LONGEST_SESSION) ? [span] : times;
-}
-
-/** Several exchanges a day are usual in peritoneal dialysis, so there a pair needs a word for its end. */
-function listsExchanges(entry: Entry, all: Entry[]): boolean {
-  const hasEnd = entry.times.length === 2 && all.some(({ tokens }) => mentions(tokens, 'until'));
-  return !hasEnd;
 }
 
 /** Moves "End: 11:00" up to the "Start: 7:00" before it. */
@@ -42,82 +43,47 @@ function joinEnds(entries: Entry[]): Entry[] {
   return joined;
 }
 
-/** The cells of a row under a heading of days: a time, a shift, a tick, or a dash for none. */
-function cellsOf({ tokens }: Entry): (Pick<Entry, 'times' | 'shifts'> | undefined)[] {
-  return tokens
-    .filter(
-      (token) => is(token, 'time', 'shift', 'dash', 'tick', 'hemo', 'cancelled') || /^[x×]$/.test(token.text),
-    )
-    .map((token) => {
-      const { fact } = token;
-      if (is(token, 'dash', 'cancelled') || token.text === '×') return undefined;
-      return {
-        times: fact?.kind === 'time' ? [fact] : [],
-        shifts: fact?.kind === 'shift' ? [fact.name] : [],
-      };
-    });
+/** A bare "240" or "4" under a heading such as "Duration", which may stand beside a column of chair numbers. */
+function durationColumn({ numbers }: Entry, heading: Token[]): number | undefined {
+  const minutes = numbers.find((number) => within(number, SHORTEST_SESSION, 600) && number % 5 === 0);
+  const column = heading
+    .filter((token) => is(token, 'place', ...DURATION_WORDS))
+    .findIndex((token) => !is(token, 'place'));
+  const hours = numbers[Math.min(column, numbers.length - 1)] ?? 0;
+  return minutes ?? (within(hours, 2, 8) ? hours * 60 : undefined);
 }
 
-/** Turns a table with its days across the top into one entry for each cell. */
-function transpose(entries: Entry[]): Entry[] {
-  const headings = new Set<Entry>();
-  let heading: Entry | undefined;
-  const rows = entries.flatMap((entry) => {
-    if (hasDays(entry)) {
-      const isWeekdayRow = heading?.dates.length && entry.dates.length === 0 && entry.row === heading.row + 1;
-      if (isWeekdayRow && entry.times.length === 0) return [entry];
-      heading = entry.times.length === 0 ? entry : undefined;
-      return [entry];
-    }
-    const top = heading;
-    const cells = cellsOf(entry);
-    const columns = top?.dates.length || top?.weekdays.length;
-    const isList =
-      mentions(entry.tokens, 'comma', 'and', 'until') ||
-      (top && mentions(top.tokens, 'comma', 'and', 'dash', 'slash'));
-    if (!top || isList || cells.length < 2 || cells.length !== columns || !cells.some(Boolean))
-      return [entry];
-    headings.add(top);
-    return cells.flatMap((cell, at) =>
-      cell
-        ? [
-            {
-              ...entry,
-              ...cell,
-              dates: top.dates.slice(at, at + 1),
-              weekdays: top.weekdays.slice(at, at + 1),
-            },
-          ]
-        : [],
-    );
+/** Beside a weekday pattern, two dates in neighbouring cells, over a week apart, are its first and last. */
+function joinBounds(entries: Entry[]): Entry[] {
+  if (!entries.some(({ weekdays }) => weekdays.length > 1)) return entries;
+  return entries.map((entry) => {
+    const [from, to, more] = entry.dates;
+    const areCells = entry.tokens.some((token, at) => is(token, 'date') && is(entry.tokens[at + 1], 'date'));
+    return from && to && !more && areCells && daysBetween(from, to) > 7
+      ? { ...entry, dates: [], ranges: [{ from, to }] }
+      : entry;
   });
-  return rows.filter((entry) => !headings.has(entry));
-}
-
-/** A bare "240" or "4" under a heading such as "Duration". */
-function durationColumn({ numbers }: Entry): number | undefined {
-  const minutes = numbers.filter((number) => within(number, SHORTEST_SESSION, 600) && number % 5 === 0);
-  const hours = numbers.filter((number) => within(number, 2, 8)).map((number) => number * 60);
-  const candidates = new Set(minutes.length > 0 ? minutes : hours);
-  return candidates.size === 1 ? [...candidates][0] : undefined;
 }
 
 /** Gives the cells of tables and forms their meaning. */
 export function readColumns(entries: Entry[], isPeritoneal: boolean): Entry[] {
-  const hasDurations = entries.some(
+  const heading = entries.find(
     ({ tokens }) =>
-      mentions(tokens, 'lasting', 'hours', 'minutes') &&
-      !tokens.some((token) => token.fact ?? token.text === 'for'),
+      mentions(tokens, ...DURATION_WORDS) && !tokens.some((token) => token.fact ?? token.text === 'for'),
   );
-  return transpose(joinEnds(entries)).map((entry) => {
+  const namesEnds = entries.some(({ tokens }) => mentions(tokens, 'until'));
+  return transpose(joinEnds(joinBounds(entries))).map((entry) => {
+    // Several exchanges a day are usual in peritoneal dialysis, so there a pair needs a word for its end.
     const isExchanges =
-      (isPeritoneal || typeIn(entry.tokens) === 'peritoneal') && listsExchanges(entry, entries);
+      (isPeritoneal || typeIn(entry.tokens) === 'peritoneal') && !(namesEnds && entry.times.length === 2);
     const isLegend =
       !hasDays(entry) && !mentions(entry.tokens, 'until') && entry.times.every((time) => time.shift);
     return {
       ...entry,
-      times: isExchanges || isLegend ? entry.times : joinTimes(entry.times),
-      durationMin: entry.durationMin ?? (hasDurations ? durationColumn(entry) : undefined),
+      times: isExchanges || isLegend ? entry.times : joinTimes(entry.times, !!heading),
+      durationMin:
+        entry.durationMin ??
+        (heading && heading.row < entry.row ? durationColumn(entry, heading.tokens) : undefined),
     };
   });
 }

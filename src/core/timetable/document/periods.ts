@@ -53,7 +53,8 @@ export function periodsOf(entries: Entry[], patterns: Entry[], today: LocalDate)
     if (pattern.ranges.length > 0) return pattern.ranges;
     const own = pattern.start ? piecedTogether([pattern], today) : [];
     if (own.length > 0) return own;
-    return providerFor(pattern, patterns[0] ?? pattern, ranged)?.ranges ?? ofPage;
+    const lenders = ranged.filter(({ row, weekdays }) => weekdays.length === 0 || row <= pattern.row);
+    return providerFor(pattern, patterns[0] ?? pattern, lenders)?.ranges ?? ofPage;
   };
   return new Map(patterns.map((pattern) => [pattern, periodsFor(pattern)]));
 }

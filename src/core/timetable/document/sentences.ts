@@ -1,6 +1,6 @@
 import type { LocalDate } from '../../time';
 import { findFacts } from '../grammar';
-import { atomsOf } from '../text/fold';
+import { atomsOf, closeGaps } from '../text/fold';
 import { languagesOf } from '../text/language';
 import { lexiconOf } from '../text/lexicon';
 import { is, type Token } from '../text/token';
@@ -24,7 +24,8 @@ function runsInto(above: Token[], below: Token[]): boolean {
   const splitsDate = is(last, 'number') && is(above.at(-2), 'to', 'and') && is(first, 'monthName');
   const splitsList =
     is(last, 'comma') && is(above.at(-2), 'number', 'weekday') && is(below[1], 'comma', 'and');
-  const startsOnLink = is(first, 'to') && !is(first, 'at', 'evening');
+  const startsOnLink =
+    is(first, 'to') && !is(first, 'evening') && is(below[1], 'number', 'dayBefore', 'weekday', 'monthName');
   return isProse && (endsOnLink || splitsDate || splitsList || startsOnLink);
 }
 
@@ -55,7 +56,7 @@ export function sentencesOf(text: string, locale: string, today: LocalDate): Sen
     .split(/[\n\r]+/)
     .map((line) => line.trim())
     .filter(Boolean);
-  const atoms = lines.map(atomsOf);
+  const atoms = closeGaps(lines.join('\n')).split('\n').map(atomsOf);
   const setting = { languages: languagesOf(atoms, locale), thisYear: Number(today.slice(0, 4)) };
   const lexicons = setting.languages.map(lexiconOf);
   const tokenized = lines.map((line, row) => ({ line, tokens: tokenize(atoms[row] ?? [], lexicons) }));

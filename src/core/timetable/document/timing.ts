@@ -26,16 +26,18 @@ function legendOf(entries: Entry[]): Map<string, PrintedTime> {
   return legend;
 }
 
-/** A duration printed once for the whole page. A labelled one beats a stray "2 hours". */
-function commonDuration(entries: Entry[]): number | undefined {
-  const stated = entries.filter((entry) => entry.dates.length === 0 || mentions(entry.tokens, 'lasting'));
-  const labelled = stated.filter(
-    ({ durationMin = 0, tokens }) => within(durationMin, 20, 720) && mentions(tokens, 'lasting'),
+/** The lines that state a duration for sessions besides their own. A labelled one beats a stray "3 hours". */
+function statedDurations(entries: Entry[]): Entry[] {
+  const lastTimed = entries.findLast(isTimed);
+  const isLabelled = ({ tokens, durationMin = 0 }: Entry): boolean =>
+    mentions(tokens, 'lasting') || (mentions(tokens, 'dialysis') && durationMin >= 150);
+  const stated = entries.filter(
+    (entry) => !hasDays(entry) || (entry === lastTimed ? isLabelled(entry) : !isTimed(entry)),
   );
-  const plausible = stated.filter(({ durationMin = 0 }) => within(durationMin, 150, 600));
-  return [...labelled, ...plausible].find(
-    (entry) => !hasDays(entry) || !isTimed(entry) || entry === entries.findLast(isTimed),
-  )?.durationMin;
+  const labelled = stated.filter((entry) => within(entry.durationMin ?? 0, 20, 720) && isLabelled(entry));
+  return labelled.length > 0
+    ? labelled
+    : stated.filter(({ durationMin = 0 }) => within(durationMin, 150, 600));
 }
 
 /** "1:30" with no am or pm is in the afternoon, and so is "6:00" on an evening shift. */
@@ -59,7 +61,7 @@ export function timingOf(entries: Entry[], sources: Entry[]): (entry: Entry, dat
     new Set(legendOf(general.filter(({ times }) => times.every((time) => time.durationMin))).values()).size >
     1;
   const firstUntimed = sources.find((entry) => !isTimed(entry));
-  const pageDuration = commonDuration(entries);
+  const durations = statedDurations(entries);
 
   function lenderFor(entry: Entry, date: LocalDate): Pick<Entry, 'times' | 'durationMin'> | undefined {
     if (isTimed(entry)) return entry;
@@ -82,7 +84,11 @@ export function timingOf(entries: Entry[], sources: Entry[]): (entry: Entry, dat
 
   return (entry, date) => {
     const lender = lenderFor(entry, date);
-    const stated = entry.durationMin ?? lender?.durationMin ?? pageDuration ?? 0;
+    const stated =
+      entry.durationMin ??
+      lender?.durationMin ??
+      providerFor(entry, sources[0] ?? entry, durations)?.durationMin ??
+      0;
     const durationMin = within(stated, 20, 1440) ? stated : null;
     if (!lender) return [{ time: null, durationMin }];
     return lender.times.slice(0, MAX_TIMES_A_DAY).map((time) => ({

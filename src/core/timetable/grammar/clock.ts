@@ -31,6 +31,17 @@ const colonTime = rule('number:hour colon number:minute', ({ hour, colon, minute
 
 const seconds = rule('time colon number', ({ time, number }) => number?.glued && time);
 
+/** "4 (four) weeks". */
+const repeatedNumber = rule('number|spelled:count open number|spelled:again close', ({ count, again }) => {
+  return numberOf(count) === numberOf(again) && !is(again, 'shortWeekday') && count;
+});
+
+/** The 3.5 of "06:00 3.5", under a heading such as "Hours". */
+const decimalCell = rule('time number:whole dot|comma number:tenths', ({ time, whole, tenths }, around) => {
+  const isDecimal = tenths?.glued && /^[05]$/.test(tenths.text) && !runsOn(around);
+  return isDecimal && [time, tagged('number', numberOf(whole) + numberOf(tenths) / 10)];
+});
+
 const dualUnit = rule('dual', ({ dual }) => [tagged('number', 2), dual]);
 
 const fractionOfHours = rule(
@@ -56,7 +67,8 @@ const dottedTime = rule('number:hour dot number:minute', ({ hour, minute }, arou
   const closesSpan = is(before(), 'dash', 'to') && is(before(2), 'time');
   const followsDate = is(before(), 'number', 'monthName', 'dot', 'time', 'at') && !is(after(), 'dot');
   const fitsPlace = followsDate && numberOf(minute) % 5 === 0 && !writesYearFirst(around);
-  const isTime = !couldBeDate || isMarked(after()) || opensSpan || closesSpan || fitsPlace;
+  const isRound = numberOf(minute) % 5 === 0 && (numberOf(hour) >= 5 || !is(before(), 'plain'));
+  const isTime = (isRound && !couldBeDate) || isMarked(after()) || opensSpan || closesSpan || fitsPlace;
   return isTime && clockTime(hour, numberOf(minute));
 });
 
@@ -77,9 +89,12 @@ const hourWithMinutes = rule(
 
 const wholeHour = rule('number|spelled:hour dash? clock|hours:mark half?', (parts, { before, after }) => {
   const { hour, mark, half } = parts;
-  const endsDate = hour?.glued && is(before(), 'slash') && is(before(2), 'number');
+  const endsDate =
+    hour?.glued &&
+    is(before(2), 'number') &&
+    (is(before(), 'slash') || (before()?.text === before(3)?.text && !!before(2)?.glued));
   // Indonesian "jam" means hours after a number and o'clock before one.
-  const labelsNext = is(mark, 'at') && is(after(), 'time', 'number');
+  const labelsNext = is(mark, 'at') && is(after(), 'time', 'number', 'colon');
   const isNamed = is(before(), 'weekdayBefore', 'monthBefore');
   return !endsDate && !labelsNext && !isNamed && hoursOrTime(hour, mark, half ? 30 : 0);
 });
@@ -107,6 +122,7 @@ const trailingClockWord = rule('time clock', ({ time }) => time);
 export const CLOCK_STEPS: Step[] = [
   colonTime,
   seconds,
+  repeatedNumber,
   dualUnit,
   fractionOfHours,
   hoursAndHalf,
@@ -115,4 +131,5 @@ export const CLOCK_STEPS: Step[] = [
   wholeHour,
   minutesOnly,
   trailingClockWord,
+  decimalCell,
 ];

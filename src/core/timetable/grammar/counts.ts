@@ -1,4 +1,4 @@
-import { is, numberOf, stating, valueOf, within, type MaybeToken } from '../text/token';
+import { is, numberOf, stating, valueOf, within, type MaybeToken, type Token } from '../text/token';
 import { rule, type Step } from './rule';
 
 const UNITS = ['weekUnit', 'monthUnit', 'dayUnit', 'sessionUnit'] as const;
@@ -12,12 +12,20 @@ function shiftNumber(token: MaybeToken): number {
   return lettered || valueOf(token, 'number', 'ordinal', 'spelled');
 }
 
-function shiftRule(pattern: string): Step {
-  return rule(pattern, ({ name }) => {
-    const number = shiftNumber(name);
-    return within(number, 1, 5) && stating({ kind: 'shift', name: String(number) });
-  });
+function numberedShift(name: MaybeToken): Token | false {
+  const number = shiftNumber(name);
+  return within(number, 1, 4) && stating({ kind: 'shift', name: String(number) });
 }
+
+export const SHIFT_STEPS: Step[] = [
+  rule('number|ordinal|spelled:name dot? dayAfter? shiftWord', ({ name, dot, dayAfter, shiftWord }) => {
+    const isOrdinal = !is(name, 'number') || !!dot || !!dayAfter || shiftWord?.glued;
+    return isOrdinal && !is(shiftWord, 'sessionUnit') && numberedShift(name);
+  }),
+  rule('shiftWord colon? number|ordinal|plain|am|to:name dayAfter?', ({ name }, { after }) => {
+    return !is(after(), 'pm') && numberedShift(name);
+  }),
+];
 
 /** "For 4 weeks" and "12 sessions", but not "3 sessions a week". */
 const length = rule(`number|spelled:count ${UNITS.join('|')}:word`, ({ count, word }, { before, after }) => {
@@ -33,14 +41,21 @@ const length = rule(`number|spelled:count ${UNITS.join('|')}:word`, ({ count, wo
   return isRate || is(before(), 'every') ? [] : stating({ kind: 'length', count: numberOf(count), unit });
 });
 
-/** "Week 2" and "session 3" number a row. */
-const rowLabel = rule('weekUnit|sessionUnit:word number', ({ word }, { after }) => {
-  return !is(after(), 'comma', 'and', 'number', 'dayAfter') && word;
-});
+/** "Sessions: 12" is a length, but "week 2" and "session 3" only number a row. */
+const unitThenNumber = rule(
+  'weekUnit|sessionUnit:word colon? number',
+  ({ word, colon, number }, { before, after }) => {
+    if (
+      is(after(), 'comma', 'and', 'number', 'dayAfter', 'am', 'pm') ||
+      (colon && is(after(), 'dash', 'to', 'dot'))
+    )
+      return false;
+    if (!colon && !is(before(), 'countOf')) return word;
+    const unit = is(word, 'weekUnit') ? 'weekUnit' : 'sessionUnit';
+    return within(numberOf(number), 1, 366) && stating({ kind: 'length', count: numberOf(number), unit });
+  },
+);
 
-export const COUNT_STEPS: Step[] = [
-  shiftRule('shiftWord colon? number|ordinal|plain|am|to:name dayAfter?'),
-  shiftRule('number|ordinal|spelled:name dot? dayAfter? shiftWord'),
-  length,
-  rowLabel,
-];
+const placeNumber = rule('place colon? number dayAfter?', ({ place }) => place);
+
+export const COUNT_STEPS: Step[] = [placeNumber, length, unitThenNumber];

@@ -10,7 +10,8 @@ import {
   type PrintedDate,
   type Token,
 } from '../text/token';
-import { isWrittenIn, rule, writesYearFirst, type Setting, type Step } from './rule';
+import { DAY_PARTS } from './clock';
+import { isWrittenIn, rule, writesYearFirst, type Setting, type Step, type Surroundings } from './rule';
 
 const BUDDHIST_ERA = -543;
 const MINGUO_ERA = 1911;
@@ -31,7 +32,7 @@ const isNearYear = (token: MaybeToken, setting: Setting): boolean =>
   Math.abs(yearOf(token, setting) - setting.thisYear) <= 1;
 
 export function isDay(token: MaybeToken): boolean {
-  return within(valueOf(token, 'number'), 1, 31) && (token?.text.length ?? 0) <= 2;
+  return within(valueOf(token, 'number'), 1, 31) && within(token?.text.length ?? 0, 1, 2);
 }
 
 function date(day: MaybeToken, month: number, order: PrintedDate['order'], year?: number): Token | false {
@@ -71,10 +72,18 @@ const numberedMonth = rule(
   ['number monthAfter', 'monthBefore colon? number'],
   ({ number, monthAfter }, { after }) => {
     // In the row "11 月 9:00", 月 is Monday.
-    const isWeekday = monthAfter && !monthAfter.glued && is(after(), 'time', 'morning', 'afternoon');
+    const isWeekday = is(monthAfter, 'shortWeekday') && is(after(), 'time');
     return within(numberOf(number), 1, 12) && !isWeekday && tagged('monthName', numberOf(number));
   },
 );
+
+/** Without one of these beside it, "5.1" is a lab value. */
+function looksLikeDate(second: MaybeToken, { before, after }: Surroundings): boolean {
+  const isLinked =
+    !before() || [before(), after()].some((token) => is(token, 'from', 'to', 'dash', 'comma', 'and'));
+  const hasWeekday = [before(), after(), after(2)].some((token) => is(token, 'weekday', 'shortWeekday'));
+  return hasWeekday || is(after(), 'dot', 'time') || (isLinked && second?.text.length === 2);
+}
 
 const twoNumbers = rule(
   'number:first slash|dot|dash:mark number:second',
@@ -83,10 +92,13 @@ const twoNumbers = rule(
     if (is(before(), 'weekdayBefore') || (is(after(), 'monthName') && !is(after(), 'shortWeekday')))
       return false;
     if (is(mark, 'dot') && !second?.glued && !is(after(), 'dot', 'open')) return false;
+    if (is(mark, 'dot') && !looksLikeDate(second, around)) return false;
     if (is(mark, 'dash')) {
       const isPadded = first?.text.length === 2 && second?.text.length === 2 && second.glued;
-      const startsRow = is(after(), 'time', 'weekday', 'shortWeekday', 'open') && !is(before(), 'monthName');
-      if (!isPadded || !startsRow) return false;
+      const startsRow =
+        is(after(), 'time', 'weekday', 'shortWeekday', 'open', ...DAY_PARTS) && !is(before(), 'monthName');
+      const endsRange = is(before(), 'dash', 'to') && is(before(2), 'date');
+      if (!isPadded || !(startsRow || endsRange)) return false;
     }
     const isAlwaysOpen = first?.text === '24' && second?.text === '7';
     return !isAlwaysOpen && date(first, numberOf(second), 'unknown');
@@ -94,10 +106,10 @@ const twoNumbers = rule(
 );
 
 const dayThenMonth = rule(
-  'number:day dayAfter|dot? dash|slash|monthUnit:link? monthName',
+  'number:day dayAfter|dot? dash|slash|monthUnit|from:link? monthName',
   ({ day, link, monthName }, { before, after, ...setting }) => {
     // The number belongs to something else in "3 Jan 15, 2027" and in "Jan 11 - Feb 5".
-    const dayFollows = isDay(after()) && !is(after(2), 'dash', 'to');
+    const dayFollows = isDay(after()) && !is(after(2), 'dash', 'to', 'am', 'pm', 'midday');
     const isRowNumber = dayFollows && !link && !before() && !isNearYear(after(), setting);
     const isTaken = is(before(), 'monthName') && isDay(after());
     const isMonthFirst = (isRowNumber && setting.languages[0] === 'en') || isTaken;

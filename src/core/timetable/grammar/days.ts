@@ -1,7 +1,16 @@
-import { dateIn, is, numberOf, stating, weekdaysIn, type MaybeToken, type Token } from '../text/token';
+import {
+  dateIn,
+  is,
+  mentions,
+  numberOf,
+  stating,
+  weekdaysIn,
+  type MaybeToken,
+  type Token,
+} from '../text/token';
 import { DAY_PARTS } from './clock';
 import { isDay } from './dates';
-import { rule, type Step } from './rule';
+import { isInChain, rule, type Step } from './rule';
 
 /** A day whose month is printed elsewhere. */
 const bareDay = (token: MaybeToken): Token => stating({ kind: 'date', day: numberOf(token) });
@@ -13,11 +22,28 @@ const markedDay = rule(['number dayAfter', 'dayBefore colon? number'], ({ number
   return isDay(number) && !isOrdinal && bareDay(number);
 });
 
+/** In a calendar's row, "1* 2 3* 4", only the marked days count. */
+const tickedDays: Step = (tokens) => {
+  const isTick = (token: MaybeToken): boolean => is(token, 'tick', 'hemo', 'dialysis') || token?.text === 'x';
+  const numbers = tokens.filter(isDay);
+  const isCalendarRow =
+    numbers.length >= 4 &&
+    numbers.every((token, index) => numberOf(token) === numberOf(numbers[0]) + index) &&
+    !mentions(tokens, 'comma', 'and', 'date');
+  if (!isCalendarRow) return tokens;
+  const ticksLead = tokens.some((token, at) => isTick(token) && !token.glued && tokens[at + 1]?.glued);
+  return tokens.flatMap((token, at) => {
+    if (!isDay(token)) return token;
+    return isTick(tokens[at + (ticksLead ? -1 : 1)]) || is(tokens[at - 1], 'open') ? bareDay(token) : [];
+  });
+};
+
 const dayLabel = rule('dayBefore date|weekdays:day', ({ day }) => day);
 
 /** The dot of a German ordinal: "11., 13. und 15. Januar". */
 const ordinalDot = rule('number|date:day dot', ({ day }, { before, after }) => {
-  const isLinked = is(after(), 'comma', 'and', 'to', 'dash', 'slash') || isOneWeekday(before());
+  const isLinked =
+    is(after(), 'comma', 'and', 'to', 'dash', 'slash') || [before(), after()].some(isOneWeekday);
   return isLinked && day;
 });
 
@@ -45,6 +71,13 @@ const dateWithWeekday = rule(
   },
 );
 
+/** "2 - 13/01 7:00" is the second row, not a range from the 2nd. */
+const rowNumber = rule('number dash date', ({ dash, date }, { before, after }) => {
+  const isRow =
+    !!dateIn(date)?.weekday || (!dash?.glued && [after(), after(2)].some((token) => is(token, 'time')));
+  return !before() && isRow && date;
+});
+
 const isListLink = (token: MaybeToken): boolean => is(token, 'comma', 'and', 'dash', 'to', 'slash');
 
 /** The stretches of a line that hold only days, dates and the links between them. */
@@ -60,23 +93,19 @@ function runsOfDays(tokens: Token[]): Token[][] {
   return runs;
 }
 
-/** The numbers that share a month with a date: those before "30 January" and those after "January 20". */
+/** The numbers that share a month: a bare list, those before "30 January" and those after "January 20". */
 function daysIn(run: Token[]): Token[] {
   const numbers = run.filter(isDay);
-  const dates = run.filter((token) => is(token, 'date'));
-  if (dates.length === 0)
-    return numbers.length >= 3 || (run.some((token) => is(token, 'comma', 'and')) && numbers.length === 2)
-      ? numbers
-      : [];
-  const opens = run.findIndex(
-    (token) => is(token, 'date') && !['dayFirst'].includes(dateIn(token)?.order ?? ''),
-  );
+  const isList = numbers.length >= (mentions(run, 'comma', 'and', 'date') ? 2 : 3);
+  if (!mentions(run, 'date')) return isList ? numbers : [];
+  const opens = run.findIndex((token) => is(token, 'date') && dateIn(token)?.order !== 'dayFirst');
   const closes = run.findLastIndex((token) => is(token, 'date') && dateIn(token)?.order !== 'monthFirst');
   return run.filter((token, index) => {
-    const isRowNumber = index === 0 && is(run[1], 'dash') && !!dateIn(run[2])?.weekday;
-    const isBefore = index < closes && (isListLink(run[index + 1]) || numbers.length >= 2) && !isRowNumber;
-    const isAfter = opens >= 0 && index > opens && (isListLink(run[index - 1]) || numbers.length >= 2);
-    return isDay(token) && (isBefore || isAfter);
+    const isBefore = index < closes && (isList || isListLink(run[index + 1]));
+    const isAfter = opens >= 0 && index > opens && (isList || isListLink(run[index - 1]));
+    // A number on each side of a date, with no link, is a row's number and its chair.
+    const isCell = !run.some(isListLink) && dateIn(run[closes])?.order === 'unknown';
+    return isDay(token) && (isBefore || isAfter) && !isCell;
   });
 }
 
@@ -93,13 +122,13 @@ const yearAfterList = rule('date comma? number', ({ date, number }) => {
 });
 
 const dateRange = rule(
-  ['between date:first and date:last', 'date:first comma|and? dash|to:link until? colon? date:last'],
-  ({ first, link, last }, { before, after }) => {
+  ['between date:first and date:last', 'date:first comma|and? dash|to:link until|dayAfter? colon? date:last'],
+  ({ first, link, last }, around) => {
     const [from, to] = [dateIn(first), dateIn(last)];
-    const inChain =
-      (is(after(), 'dash') && is(after(2), 'date')) || (is(before(), 'dash') && is(before(2), 'date'));
-    const isMove = is(before(), 'moved', 'insteadOf') || is(after(), 'moved');
-    return from && to && !(inChain && is(link, 'dash')) && !isMove && stating({ kind: 'range', from, to });
+    const isList = is(link, 'dash') && isInChain('date', around);
+    const isMove =
+      is(around.before(), 'moved', 'insteadOf') || [1, 2].some((at) => is(around.after(at), 'moved'));
+    return from && to && !isList && !isMove && stating({ kind: 'range', from, to });
   },
 );
 
@@ -110,12 +139,14 @@ const dateThenWeekday = rule('date comma|dash|slash|open weekdays', ({ date, wee
 });
 
 export const DAY_STEPS: Step[] = [
+  tickedDays,
   markedDay,
   dayLabel,
   ordinalDot,
   dayBesideWeekday,
   dayStartingRow,
   dateWithWeekday,
+  rowNumber,
   dayLists,
   yearAfterList,
   dateRange,

@@ -1,6 +1,6 @@
 import type { Token } from '../text/token';
 import { CLOCK_STEPS, fourDigitTime } from './clock';
-import { COUNT_STEPS } from './counts';
+import { COUNT_STEPS, SHIFT_STEPS } from './counts';
 import { DATE_STEPS } from './dates';
 import { DAY_STEPS } from './days';
 import type { Setting, Step } from './rule';
@@ -12,6 +12,7 @@ const STEPS: Step[] = [
   ...CLOCK_STEPS,
   countedTriple,
   ...DATE_STEPS,
+  ...SHIFT_STEPS,
   ...WEEKDAY_STEPS,
   ...COUNT_STEPS,
   fourDigitTime,

@@ -1,5 +1,5 @@
 import type { Language } from '../../languages';
-import type { MaybeToken, Token } from '../text/token';
+import { is, type MaybeToken, type Tag, type Token } from '../text/token';
 
 export interface Setting {
   languages: Language[];
@@ -31,17 +31,26 @@ function slotsOf(pattern: string): Slot[] {
   });
 }
 
+const fits = (token: MaybeToken, { tags }: Slot): boolean =>
+  tags.some((tag) => token?.meanings[tag] !== undefined);
+
 function matchAt(tokens: Token[], start: number, slots: Slot[]): { parts: Parts; end: number } | undefined {
   const parts: Parts = {};
   let end = start;
-  const matches = slots.every((slot) => {
-    const token = tokens[end];
-    if (!token || !slot.tags.some((tag) => token.meanings[tag] !== undefined)) return slot.optional;
-    parts[slot.name] = token;
-    end++;
-    return true;
-  });
-  return matches ? { parts, end } : undefined;
+  for (const slot of slots) {
+    if (fits(tokens[end], slot)) parts[slot.name] = tokens[end++];
+    else if (!slot.optional) return undefined;
+  }
+  return { parts, end };
+}
+
+// Most patterns need a tag that the line lacks, and knowing so saves looking for them.
+const lineTags = new WeakMap<Token[], Set<string>>();
+
+function couldMatch(line: Token[], slots: Slot[]): boolean {
+  const present = lineTags.get(line) ?? new Set(line.flatMap(({ meanings }) => Object.keys(meanings)));
+  lineTags.set(line, present);
+  return slots.every(({ tags, optional }) => optional || tags.some((tag) => present.has(tag)));
 }
 
 /**
@@ -64,15 +73,23 @@ export function rule(patterns: string | string[], read: Reader): Step {
 
   return (line, setting) => {
     choices ??= [patterns].flat().map(slotsOf);
+    const possible = choices.filter((slots) => couldMatch(line, slots));
+    if (possible.length === 0) return line;
     const tokens = line.slice();
+    let changed = false;
     for (let start = 0; start < tokens.length;) {
       const size = tokens.length;
-      choices.some((slots) => replaceAt(tokens, start, slots, setting));
+      if (possible.some((slots) => replaceAt(tokens, start, slots, setting))) changed = true;
       // What has just been joined may join again, as in a list of weekdays.
       if (tokens.length >= size) start += 1 + tokens.length - size;
     }
-    return tokens;
+    return changed ? tokens : line;
   };
+}
+
+/** Whether dashes join a pair to more of its kind, which makes it part of a list and not a range. */
+export function isInChain(tag: Tag, { before, after }: Surroundings): boolean {
+  return [before, after].some((side) => is(side(), 'dash') && is(side(2), tag));
 }
 
 export function isWrittenIn({ languages }: Setting, ...wanted: Language[]): boolean {

@@ -3,13 +3,22 @@ import {
   numberOf,
   stating,
   timeIn,
+  weekdaysIn,
   within,
   type MaybeToken,
   type PrintedTime,
   type Token,
 } from '../text/token';
 import { DAY_PARTS, clockTime } from './clock';
-import { rule, writesYearFirst, type Step } from './rule';
+import {
+  isInChain,
+  isWrittenIn,
+  rule,
+  writesYearFirst,
+  type Parts,
+  type Step,
+  type Surroundings,
+} from './rule';
 
 export const NOON = 12 * 60;
 const FULL_DAY = 24 * 60;
@@ -38,13 +47,15 @@ function inPartOfDay(time: PrintedTime, part: MaybeToken): Token {
   return stating({ ...time, minutes, settled: true, shift: shiftOf(part) });
 }
 
-const hourWithPart = rule(`number|spelled:hour ${PART}:part`, ({ hour, part }, { before, after }) => {
-  const isWord = /^[ap]$/.test(part?.text ?? '')
-    ? !part?.glued
-    : is(part, 'to') && is(after(), 'number', 'date', 'time');
-  const isIntroduced = is(before(), 'at', 'from', 'to', 'dash');
-  const isHour = isIntroduced || (is(hour, 'number') && (is(part, 'am', 'pm') || !!before()));
-  const time = isHour && !isWord && numberOf(hour) <= 12 && !is(before(), 'dayBefore') && clockTime(hour);
+const hourWithPart = rule(`number|spelled:hour ${PART}:part`, ({ hour, part }, around) => {
+  const { before, after } = around;
+  const isWord = /^[ap]$/.test(part?.text ?? '') && !part?.glued;
+  const leadsNextTime = writesYearFirst(around) || is(after(), 'time');
+  const isPlaced = is(hour, 'number')
+    ? !!before() && !is(before(), 'dayBefore')
+    : is(before(), 'at', 'from', 'to');
+  const isHour = is(part, 'am', 'pm') ? !isWord : isPlaced && !leadsNextTime;
+  const time = isHour && numberOf(hour) <= 12 && clockTime(hour);
   return time && [time, part];
 });
 
@@ -62,9 +73,9 @@ const hourOpeningSpan = rule(
     const close = is(end, 'time') ? end : clockTime(end);
     const gap = ((timeIn(close)?.minutes ?? NaN) - numberOf(hour) * 60 + FULL_DAY) % NOON;
     const subject = is(around.before(), 'comma', 'colon', 'from') ? around.before(2) : around.before();
-    const isLinked = is(link, 'and')
-      ? is(subject, 'between')
-      : is(link, 'to') || link?.glued || gap % 60 === 0;
+    const couldBeDay =
+      (!subject || weekdaysIn(around.before()).length === 1) && !is(around.after(), 'am', 'pm');
+    const isLinked = is(link, 'and') ? is(subject, 'between') : is(link, 'to') || link?.glued || !couldBeDay;
     const isPlaced = is(end, 'time') || is(subject, 'weekdays', 'date', 'shift', ...DAY_PARTS);
     const isSpan = isLinked && isPlaced && within(gap, 150, 330) && !is(subject, 'dayBefore');
     return start && isSpan && [start, link, close];
@@ -105,6 +116,11 @@ const namedHour = rule('at|to|dash|from:link midday|midnight:name', ({ link, nam
   return (!is(link, 'dash') || is(before(), 'time')) && [link, time];
 });
 
+/** Thai says one in the afternoon without its number. */
+const oneOClock = rule('afternoon clock', ({ clock }) => {
+  return clock?.text === 'โมง' && stating({ kind: 'time', minutes: NOON + 60, settled: true });
+});
+
 const noonOpeningSpan = rule('midday to|dash:link time', ({ link, time }, { after }) => {
   return !is(after(), 'to', 'dash') && [stating({ kind: 'time', minutes: NOON, settled: true }), link, time];
 });
@@ -120,14 +136,28 @@ export function spanning(start: PrintedTime, end: PrintedTime): PrintedTime {
   return { ...start, settled, durationMin: gap || undefined };
 }
 
+function readSpan({ first, last }: Parts, around: Surroundings): Token | false {
+  const [start, end] = [timeIn(first), timeIn(last)];
+  if (!start || !end || start.durationMin || isInChain('time', around)) return false;
+  // Recognition can return a right-to-left line's two times the wrong way round.
+  if (isWrittenIn(around, 'ar') && end.settled && within(start.minutes - end.minutes, 150, 330))
+    return stating(spanning(end, start));
+  // In the row "7h00 - 4h", the second cell is the length.
+  const isLength = is(last, 'unsure') && within(end.minutes, 150, 330) && within(start.minutes, 300, 18 * 60);
+  return start.minutes !== end.minutes && !isLength && stating(spanning(start, end));
+}
+
 const timeSpan = rule(
   ['between at? time:first and at? time:last', 'time:first from? dash|to at? colon? time:last'],
-  ({ first, last }, { after }) => {
-    const [start, end] = [timeIn(first), timeIn(last)];
-    const inChain = is(after(), 'dash') && is(after(2), 'time') && !is(after(2), 'unsure');
-    if (inChain) return [first, last];
-    return start && end && !start.durationMin && stating(spanning(start, end));
-  },
+  readSpan,
+);
+
+const labelledEnd = rule(
+  [
+    'time:first comma|dash|slash|and? until at? colon? time:last',
+    'time:first from comma|dash? time:last until',
+  ],
+  readSpan,
 );
 
 /** "4h" is a duration after a word such as "lasting", or when nothing calls so early an hour a time. */
@@ -152,8 +182,10 @@ const namedShift = rule(`${PART}:part`, ({ part }) => {
 export const TIME_STEPS: Step[] = [
   partsOfDay,
   namedHour,
+  oneOClock,
   noonOpeningSpan,
   timeSpan,
   hoursAsDuration,
+  labelledEnd,
   namedShift,
 ];

@@ -1,7 +1,8 @@
 import { plainDigits } from '../../numbers';
+import { fold } from '../../text';
 
-// Latin accents, Arabic vowels and stretching, Thai marks and kana voicing: recognition loses them all.
-const MARKS = /[\u0300-\u036f\u0640\u064b-\u065f\u0670\u0e31\u0e34-\u0e3a\u0e47-\u0e4e\u3099\u309a]/g;
+// Recognition loses these too often for a match to depend on them.
+const THAI_VOWEL_MARKS = /[\u0e31\u0e34-\u0e3a\u0e4d]/g;
 // Its vowel mark is all that tells March (มี.ค.) from January (ม.ค.), so it is spelled out first.
 const THAI_MARCH = /ม ?ี ?\.? ?ค(?![ก-๎])/g;
 // The Thai era (พ.ศ.) is spelled like "Wed. Fri.", and the size of a year gives its era anyway.
@@ -12,13 +13,11 @@ const HAN_QUANTITY = new RegExp(
   `${HAN_NUMBER}(?=[次回])|(?<![周週期拜])${HAN_NUMBER}(?=[月日号號点點时時分])`,
   'g',
 );
+const EMPTY_CELL = /\|(?: ?- ?(?=\||$)| +(?=\|))/g;
 const DIGIT_LOOKALIKES = /\b[\dOoIl]{1,4}(?:[:/.][\dOoIl]{1,4}){1,2}\b/g;
 
 const VARIANTS: [RegExp, string][] = [
-  [/đ/g, 'd'],
-  [/ß/g, 'ss'],
-  [/ة/g, 'ه'],
-  [/[ىی]/g, 'ي'],
+  [THAI_VOWEL_MARKS, ''],
   [/[’‘`]/g, "'"],
   [/[-‐-―−~〜→]+>?|ー(?= ?\d)/g, '-'],
   [/[、،・·•‧ㆍᆞ]/g, ','],
@@ -36,17 +35,24 @@ function repairDigits(text: string): string {
 }
 
 /** One spelling for all the ways in which a text is printed or misread. */
-export function fold(text: string): string {
-  const bare = plainDigits(text.replaceAll('º', '°'))
+export function foldPrint(text: string): string {
+  const repaired = plainDigits(text.replaceAll('º', '°'))
     .replace(DIGIT_LOOKALIKES, repairDigits)
     .replace(HAN_QUANTITY, hanValue)
     .replace(THAI_MARCH, 'มีนาคม')
-    .replace(THAI_ERA, ' ')
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(MARKS, '')
-    .normalize('NFC');
-  return VARIANTS.reduce((result, [variant, usual]) => result.replace(variant, usual), bare);
+    .replace(THAI_ERA, ' ');
+  return VARIANTS.reduce((result, [variant, usual]) => result.replace(variant, usual), fold(repaired));
+}
+
+const UNSPACED = '[\u0e01-\u0e4e\u3041-\u30ff\u4e00-\u9fff\uac00-\ud7a3]';
+const LETTER_PAIRS = new RegExp(`${UNSPACED} ?(?=${UNSPACED})`, 'g');
+const LETTER_GAPS = new RegExp(` ?(${UNSPACED}) ?`, 'g');
+
+/** Closes up Chinese, Japanese, Korean and Thai when recognition has put spaces between most letters. */
+export function closeGaps(page: string): string {
+  const pairs = page.match(LETTER_PAIRS) ?? [];
+  const spaced = pairs.filter((pair) => pair.endsWith(' '));
+  return spaced.length * 2 > pairs.length ? page.replace(LETTER_GAPS, '$1') : page;
 }
 
 export interface Atom {
@@ -56,7 +62,8 @@ export interface Atom {
 
 /** Numbers, Latin and Arabic words, and single characters of everything else. Table bars count as spaces. */
 export function atomsOf(line: string): Atom[] {
-  return fold(line)
+  return foldPrint(line)
+    .replace(EMPTY_CELL, '| × ')
     .split(/[\s|¦_\u2500-\u257f]+/)
     .flatMap((chunk) =>
       (chunk.match(/\d+|[a-z]+|[ء-ي]+|./g) ?? []).map((text, index) => ({ text, glued: index > 0 })),

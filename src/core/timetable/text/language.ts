@@ -1,10 +1,11 @@
 import { languageOf, type Language } from '../../languages';
 import { sortBy, sum } from '../../lists';
 import type { Atom } from './fold';
-import { lexiconOf } from './lexicon';
+import { joined, lexiconOf } from './lexicon';
 
+const IN_LATIN_SCRIPT: Language[] = ['en', 'vi', 'es', 'fr', 'de', 'pt', 'id'];
 const SCRIPTS: [RegExp, Language[]][] = [
-  [/[a-z]{4}/, ['en', 'vi', 'es', 'fr', 'de', 'pt', 'id']],
+  [/[a-z]{3}/, IN_LATIN_SCRIPT],
   [/[一-鿿]/, ['zh', 'ja']],
   [/[가-힣]/, ['ko']],
   [/[ء-ي]/, ['ar']],
@@ -20,8 +21,8 @@ function cluesIn(lines: Atom[][]): string[] {
     atoms.forEach((_, start) => {
       let phrase = '';
       for (const { text } of atoms.slice(start, start + LONGEST_CLUE)) {
-        if (text < 'a') break;
-        phrase += text;
+        if (text < 'a' && !(phrase && text === '.')) break;
+        phrase = joined(phrase, text);
         clues.add(phrase);
       }
     });
@@ -49,7 +50,7 @@ export function languagesOf(lines: Atom[][], locale: string): Language[] {
   const ranked = sortBy(scored, ({ score }) => -score);
   const best = ranked[0]?.score ?? 0;
   const foreign = ranked.find(({ language }) => language !== 'en');
-  const clashesWithEnglish = SCRIPTS[0]?.[1].some((language) => language === foreign?.language);
+  const clashesWithEnglish = IN_LATIN_SCRIPT.some((language) => language === foreign?.language);
   const isPresent = (foreign?.score ?? 0) > (clashesWithEnglish ? best / 2 : 0);
   return ranked
     .filter((entry) => entry.language === 'en' || (entry === foreign && isPresent))

@@ -1,11 +1,17 @@
 import type { Language } from '../../languages';
 import { WORDS } from '../words';
 import { CUES, type WordList } from '../words/wordList';
-import { fold } from './fold';
+import { foldPrint } from './fold';
 import type { Meanings, Tag } from './token';
 
-/** Folded phrases, without their spaces. */
+/** Folded phrases, with spaces only between Latin words. */
 export type Lexicon = Map<string, Meanings>;
+
+const isLatin = (letter = ''): boolean => letter >= 'a' && letter <= 'z';
+
+export function joined(phrase: string, atom: string): string {
+  return isLatin(phrase.at(-1)) && isLatin(atom[0]) ? `${phrase} ${atom}` : phrase + atom;
+}
 
 type Sense = [spellings: string, tag: Tag, value: number];
 
@@ -28,13 +34,18 @@ function sensesOf(words: WordList): Sense[] {
 
 function build(words: WordList): Lexicon {
   const lexicon: Lexicon = new Map();
-  for (const [spellings, tag, value] of sensesOf(words)) {
-    for (const phrase of fold(spellings).replace(/\s/g, '').split('|')) {
+  const senses = sensesOf(words);
+  // Folding the whole list at once is several times quicker than word by word.
+  const folded = foldPrint(senses.map(([spellings]) => spellings).join('#'))
+    .replace(/([a-z] (?=[a-z]))|\s/g, '$1')
+    .split('#');
+  senses.forEach(([, tag, value], index) => {
+    for (const phrase of folded[index]?.split('|') ?? []) {
       const meanings = lexicon.get(phrase) ?? {};
       meanings[tag] = value;
       lexicon.set(phrase, meanings);
     }
-  }
+  });
   return lexicon;
 }
 

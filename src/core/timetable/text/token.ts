@@ -32,7 +32,7 @@ export type Fact =
   | Length
   | { kind: 'range'; from: PrintedDate; to: PrintedDate }
   | { kind: 'month'; month: number; year?: number }
-  | { kind: 'weekdays'; days: number[] }
+  | { kind: 'weekdays'; days: number[]; inColumns?: boolean }
   | { kind: 'duration'; minutes: number }
   | { kind: 'shift'; name: string };
 

@@ -1,6 +1,6 @@
 import type { Atom } from './fold';
-import type { Lexicon } from './lexicon';
-import { is, type Meanings, type Tag, type Token } from './token';
+import { joined, type Lexicon } from './lexicon';
+import { is, type MaybeToken, type Meanings, type Tag, type Token } from './token';
 
 const LONGEST_PHRASE = 22;
 const LONGEST_ABBREVIATION = 4;
@@ -32,10 +32,7 @@ function longestPhrase(first: string, rest: Atom[], lexicons: Lexicon[]): Phrase
     const phrase = text;
     const meanings = lexicons.find((lexicon) => lexicon.has(phrase))?.get(phrase);
     if (meanings) found = { text, meanings, size };
-    const next = rest[size - 1];
-    // Spaces mean nothing inside a phrase, but "Mo n" or "F r" must not join into a Latin word.
-    if (next && !next.glued && /^[a-z]{2,3}$/.test(text + next.text) && first !== 'a') break;
-    text += next?.text ?? '';
+    text = joined(text, rest[size - 1]?.text ?? '');
   }
   return found;
 }
@@ -52,9 +49,10 @@ function phraseAt(atoms: Atom[], index: number, lexicons: Lexicon[]): Phrase {
   return { text, meanings: { [tag]: 0 }, size: 1 };
 }
 
-function endsAbbreviation(atoms: Atom[], index: number): boolean {
+function endsAbbreviation(atoms: Atom[], index: number, previous: MaybeToken): boolean {
   const word = atoms[index - 1]?.text ?? '';
-  return atoms[index]?.text === '.' && word >= 'a' && word.length <= LONGEST_ABBREVIATION;
+  const isShort = word.length <= LONGEST_ABBREVIATION || is(previous, 'shortWeekday', 'to');
+  return atoms[index]?.text === '.' && word >= 'a' && isShort;
 }
 
 /** The longest known phrase wins, and then the first lexicon that has it. */
@@ -63,7 +61,7 @@ export function tokenize(atoms: Atom[], lexicons: Lexicon[]): Token[] {
   for (let index = 0; index < atoms.length;) {
     const { text, meanings, size } = phraseAt(atoms, index, lexicons);
     const token = { text, meanings, glued: atoms[index]?.glued ?? false };
-    if (!is(token, 'filler') && !endsAbbreviation(atoms, index)) tokens.push(token);
+    if (!is(token, 'filler') && !endsAbbreviation(atoms, index, tokens.at(-1))) tokens.push(token);
     index += size;
   }
   return tokens;

@@ -41,7 +41,7 @@ export const de: WordList = {
   ],
   ordinals: ['erste', 'zweite', 'dritte'],
   cues: {
-    to: 'bis|bis zum|bis einschließlich|bis einschl',
+    to: 'bis|bis zum|bis einschließlich|bis einschl|bis und mit',
     and: 'und|u|sowie',
     between: 'zwischen',
     from: `ab|beginn|beginnend|beginnt|erste dialyse|erste behandlung|erster termin|anschluss|anlegen
@@ -85,7 +85,13 @@ export const de: WordList = {
       |sekretariat|anmeldung|rückfragen|visite|arztgespräch|arzttermin|kontrolle|kontrolltermin
       |shuntkontrolle|shuntsprechstunde|untersuchung|ernährungsberatung|labor|laborwerte
       |laborkontrolle|blutabnahme|blutentnahme|befunde|ultraschall|sonographie|impfung|taxiruf
-      |fahrdienst|verordnung|kostenübernahme|andere termine|sonstige termine`,
+      |fahrdienst|kostenübernahme|andere termine|sonstige termine|adresse|nephrologe|kardiologie
+      |gefäßchirurgie|röntgen|ekg|blutwerte|blutkontrolle|ambulanz|notfall|notfallnummer
+      |rufbereitschaft|praxiszeiten|lieferung`,
     filler: 'von|vom|der|im|jeweils|ca|etwa|folgetag',
+    place: 'platz|bett|raum|zimmer|station',
+    makeUp: 'ersatz|ersatztermin',
+    former: 'bisher|bisherige',
+    countOf: 'anzahl',
   },
 };

@@ -55,13 +55,14 @@ export const en: WordList = {
     between: 'between',
     from: `from|start|starts|starting|begin|begins|beginning|commencing|commences|effective|as of
       |first session|first treatment|first dialysis|first day|w.e.f|time on`,
-    until: 'end|ends|ending|finish|finishes|finishing|off|last|final|departure|expires|expiry',
+    until: `end|ends|ending|finish|finishes|finishing|off|last|final|departure|expires|expiry
+      |disconnect|take off`,
     at: 'at|time|times|@',
     clock: "o'clock|h|hrs|hr|hours",
     hours: 'hours|hour|hrs|hr|h',
     minutes: 'minutes|minute|mins|min|m',
     half: 'and a half',
-    lasting: 'duration|length|lasts|lasting|for|each|run time|treatment time|tx time|dur',
+    lasting: 'duration|length|lasts|lasting|for|each|run time|treatment time|tx time|dur|last',
     am: 'am|a.m|a',
     pm: 'pm|p.m|p',
     midnight: 'midnight|mn',
@@ -93,9 +94,10 @@ export const en: WordList = {
       |no treatments|no hd|not take place|do not attend|do not come|suspended|rest day|day off`,
     moved: `moved|moves|move|rescheduled|postponed|replaced|replacement|changed|brought forward
       |make-up|makeup|instead`,
-    insteadOf: 'instead of|in place of|replaces|moved from|rescheduled from',
+    insteadOf: `instead of|in place of|replaces|moved from|rescheduled from|make-up for|makeup for
+      |rather than|in lieu of`,
     stamp: `dob|d.o.b|birth|born|birthdate|issued|issue|printed|print date|dated|signed|updated
-      |revised|generated|prepared|created|admitted|since`,
+      |revised|generated|prepared|created|admitted|since|admit date|date of letter`,
     early: 'arrive|arrival|check-in|check in|pick-up|pickup|before|early|prior|ahead|in advance|notice',
     other: `open|opens|opening|office|reception|unit hours|clinic hours|center hours|centre hours
       |business hours|hours of operation|operating hours|visiting|phone|telephone|tel|fax|call
@@ -105,8 +107,14 @@ export const en: WordList = {
       |dental|transplant|vascular|surgery|surgeon|ultrasound|doppler|fistulogram|scan|x-ray|ecg
       |echo|echocardiogram|blood|bloods|bloodwork|lab|labs|results|vaccine|vaccination|class
       |meeting|transport|taxi|ambulance|insurance|authorization|authorisation|payment|invoice
-      |confirm by|other appointments|other appointment`,
+      |confirm by|other appointments|other appointment|address|consultant|physician|podiatry
+      |eye clinic|renal clinic|kidney clinic|access clinic|check-up|checkup|assessment|gp|dentist
+      |mri|angiogram|pharmacy|delivery`,
     filler: 'the|of|on|about|approx|approximately|next day|next morning|following morning|consecutive',
     plain: 'may be|you may|we may',
+    place: 'chair|bed|room|station|bay|ward|machine|floor|page',
+    makeUp: 'make-up|makeup|replacement',
+    former: 'currently|previously|previous|old schedule',
+    countOf: 'number|total',
   },
 };

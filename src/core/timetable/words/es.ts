@@ -45,7 +45,7 @@ export const es: WordList = {
     and: 'y|e',
     between: 'entre',
     from: `desde|a partir|inicio|inicia|iniciando|comienza|comienzo|comenzando|empieza|empezando
-      |primera sesión|entrada|conexión`,
+      |primera sesión|entrada|conexión|a contar|inicial`,
     until: 'fin|final|finaliza|finalización|término|termina|salida|desconexión|última',
     at: 'a las|a la|hora|horario',
     clock: 'h|hs|hrs|hr|horas',
@@ -83,16 +83,22 @@ export const es: WordList = {
       |cerrado|cerrada|no hay|no habrá|sin sesión|sin diálisis|no se realiza|no se realizará
       |no acudir|descanso`,
     moved: `traslada|trasladada|pasa|cambia|cambio|reprogramada|reprograma|adelanta|aplaza|pospone
-      |recupera|recuperará|repone|en su lugar`,
+      |recupera|recuperará|repone|en su lugar|reposición|recuperación`,
     insteadOf: 'en lugar|en vez|sustituye',
     stamp: `nacimiento|nac|nacido|nacida|fn|f.n|emisión|emitido|emitida|expedición|expedido|expide
       |impreso|impresión|elaboración|elaborado|firmado|actualizado`,
     early: 'antes|presentarse|llegar|llegada|recogida|anticipación|antelación',
-    other: `teléfono|tel|tfno|tlf|fono|llame|llamar|informes|atención|oficina|secretaría|recepción
-      |consulta|consultas|revisión|control|cita con|nutrición|cardiología|analítica|análisis
-      |laboratorio|laboratorios|exámenes|ecografía|vacuna|ambulancia|transporte|autorización|pago
-      |otras citas`,
+    other: `teléfono|tel|tfno|tlf|fono|llame|llamar|informes|oficina|secretaría|recepción|consulta
+      |consultas|revisión|control|cita con|nutrición|cardiología|analítica|análisis|laboratorio
+      |laboratorios|exámenes|ecografía|vacuna|ambulancia|transporte|autorización|pago|otras citas
+      |horario de atención|atención al|dirección|domicilio|calle|avenida|avda|av|valoración
+      |nefrólogo|nefróloga|cita médica|chequeo|extracción|radiografía|cirugía|trasplante
+      |psicología|nutricionista|farmacia|urgencias|entrega`,
     filler: 'de|del|el|la|los|las|por la|en la|aprox|aproximadamente|día siguiente|año',
     plain: 'al menos',
+    place: 'sillón|puesto|cama|sala|máquina|planta|piso',
+    makeUp: 'reposición|recuperación',
+    former: 'anterior',
+    countOf: 'número|total|cantidad',
   },
 };

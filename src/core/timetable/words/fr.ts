@@ -44,7 +44,7 @@ export const fr: WordList = {
     to: "à|au|jusqu'au|jusqu'à",
     and: 'et',
     between: 'entre',
-    from: 'à partir|à compter|dès|début|débute|commence|première séance|branchement',
+    from: 'à partir|à compter|dès|début|débute|commence|première séance|branchement|à dater',
     until: 'fin|débranchement|dernière|départ',
     at: 'à|horaire|horaires',
     clock: 'h|heures|heure',
@@ -86,7 +86,12 @@ export const fr: WordList = {
     other: `téléphone|tél|appeler|joignable|secrétariat|accueil|ouvert|ouverte|ouverture|permanence
       |consultation|consultations|néphrologue|cardiologue|cardiologie|diététicienne|bilan
       |prise de sang|sérologies|résultats|échographie|écho|vaccin|transport|vsl|ambulance
-      |autres rendez-vous`,
+      |autres rendez-vous|adresse|rue|avenue|visite médicale|chirurgien|radiographie|scanner
+      |doppler|greffe|analyses|astreinte|urgences|livraison`,
     filler: 'de|du|environ|lendemain|le lendemain|inclus',
+    place: 'poste|lit|salle|fauteuil|étage|chambre',
+    makeUp: 'rattrapage',
+    former: 'ancien|anciens|auparavant',
+    countOf: 'nombre',
   },
 };

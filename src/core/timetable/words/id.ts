@@ -33,7 +33,7 @@ export const id: WordList = {
   ],
   ordinals: ['pertama', 'kedua', 'ketiga'],
   cues: {
-    to: 'sampai|sampai dengan|hingga|s.d|s/d|sd',
+    to: 'sampai|sampai dengan|hingga|s.d|s/d|sd|sampai dgn',
     and: 'dan',
     between: 'antara',
     from: 'mulai|dimulai|dari|sejak|terhitung|tmt|masuk',
@@ -71,7 +71,11 @@ export const id: WordList = {
     early: 'sebelum|sebelumnya|lebih awal|jemput',
     other: `telepon|telp|hp|wa|hubungi|informasi|buka|jam kerja|jam layanan|jam pelayanan|operasional
       |pendaftaran|besuk|kontrol|konsultasi|poli|poliklinik|pemeriksaan|laboratorium|cek|usg
-      |vaksin|rujukan|pembayaran`,
+      |vaksin|rujukan|pembayaran|alamat|jl|periksa|rontgen|ambil darah|ahli gizi|pengiriman`,
     filler: 'pada|ke|ke-|sekitar|keesokan harinya',
+    place: 'mesin|ruang|kamar|lantai',
+    makeUp: 'pengganti',
+    former: 'jadwal lama',
+    countOf: 'jumlah',
   },
 };

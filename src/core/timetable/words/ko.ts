@@ -29,7 +29,7 @@ export const ko: WordList = {
     dayUnit: '일간',
     weekUnit: '주|주간|주일',
     monthUnit: '개월|달',
-    sessionUnit: '회',
+    sessionUnit: '회|횟수',
     dialysis: '투석|치료|추가',
     hemo: '혈액투석|인공신장',
     peritoneal: '복막',
@@ -39,8 +39,12 @@ export const ko: WordList = {
     stamp: '생년월일|생일|발급|발행|작성|출력|인쇄',
     stampAfter: '생|발급|발행|작성|출력|기준',
     early: '전|도착',
-    other: '전화|문의|연락|진료|운영|접수|상담|외래 예약|검사|채혈|초음파|접종|교육|차량|셔틀|수납',
+    other: `전화|문의|연락|진료|운영|접수|상담|외래 예약|검사|채혈|초음파|접종|교육|차량|셔틀|수납
+      |주소|수술|심전도|엑스레이|영양|외래|배송`,
     filler: '익일|다음날|약|제|에|은|는',
     plain: '일정|일자|요일|회차',
+    place: '침상|병상',
+    makeUp: '보강',
+    former: '변경 전|기존',
   },
 };

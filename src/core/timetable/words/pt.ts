@@ -44,7 +44,8 @@ export const pt: WordList = {
     to: 'a|às|até|até às|até ao|até a|ao',
     and: 'e',
     between: 'entre',
-    from: 'a partir|desde|início|inicia|iniciando|começa|começando|primeira sessão|entrada',
+    from: `a partir|desde|início|inicia|iniciando|começa|começando|primeira sessão|entrada|a contar
+      |a começar|inicial`,
     until: 'fim|final|término|termina|saída|última',
     at: 'às|pelas|horário|hora',
     clock: 'h|hs|hrs|horas',
@@ -84,10 +85,16 @@ export const pt: WordList = {
     stamp: `nascimento|nasc|nascido|nascida|dn|d.n|emissão|emitido|emitida|impresso|impressão|gerado
       |atualizado|assinado`,
     early: 'antes|chegar|chegada|antecedência',
-    other: `telefone|tel|fone|ligue|contato|contacto|dúvidas|atendimento|funcionamento|secretaria
-      |recepção|receção|consulta|consultas|retorno|avaliação|nutricionista|exame|exames|coleta
-      |colheita|análises|ultrassom|vacina|transporte|guia|autorização|apac|pagamento`,
+    other: `telefone|tel|fone|ligue|contato|contacto|dúvidas|funcionamento|secretaria|recepção|receção
+      |consulta|consultas|retorno|avaliação|nutricionista|exame|exames|coleta|colheita|análises
+      |ultrassom|vacina|transporte|guia|autorização|apac|pagamento|horário de atendimento
+      |endereço|morada|rua|avenida|av|nefrologista|cardiologia|cirurgia|transplante
+      |ecocardiograma|doppler|laboratório|plantão|entrega`,
     filler: 'de|do|da|das|os|no|nos|na|nas|aos|em|feira|feiras|-feira|-feiras|cerca|dia seguinte',
     plain: 'pelo menos',
+    place: 'poltrona|cadeira|leito|sala|máquina|posto',
+    makeUp: 'reposição',
+    former: 'anterior',
+    countOf: 'número|total|quantidade',
   },
 };

@@ -46,7 +46,7 @@ export const vi: WordList = {
     dayUnit: 'ngày',
     weekUnit: 'tuần',
     monthUnit: 'tháng',
-    sessionUnit: 'buổi|lần|ca',
+    sessionUnit: 'buổi|lần|ca|buổi lọc',
     dialysis: 'lọc máu|lịch lọc|ngày lọc|lịch chạy|ngày chạy|bổ sung|thêm',
     hemo: 'chạy thận|thận nhân tạo',
     peritoneal: 'màng bụng|phúc mạc|thay dịch',
@@ -58,8 +58,17 @@ export const vi: WordList = {
       |vào viện|ra viện`,
     early: 'trước|có mặt|đón',
     other: `điện thoại|đt|sđt|liên hệ|đường dây nóng|làm việc|mở cửa|hành chính|tái khám|khám
-      |xét nghiệm|siêu âm|tiêm|bhyt|bảo hiểm|viện phí|thanh toán`,
+      |xét nghiệm|siêu âm|tiêm|bhyt|bảo hiểm|viện phí|thanh toán|địa chỉ|hội chẩn|chụp|tư vấn
+      |lấy máu|tổng đài|giao dịch lọc|nhận dịch|chuyển tuyến|hết hạn`,
     filler: 'vào|hôm sau|liên tiếp|khoảng',
     plain: 'đề nghị|ngoại trú|nội trú|thường trú|tạm trú|phòng khám|chúng tôi|hữu nghị|vệ sinh',
+    place: 'giường|máy|phòng|tầng|lầu|số',
+    makeUp: 'bù',
+    former: 'lịch cũ',
+    countOf: 'số',
+    am: 'sa',
+    pm: 'ch',
+    monWedFri: 'thứ 246|t246|lịch 246',
+    tueThuSat: 'thứ 357|t357|lịch 357',
   },
 };

@@ -12,16 +12,18 @@ export const CUES = [
   ...(['weekdayBefore', 'weekdayAfter'] as const),
   // Repeats and their length.
   ...(['every', 'daily', 'everyOtherDay', 'weekly', 'monWedFri', 'tueThuSat', 'weekOf'] as const),
-  ...(['dayUnit', 'weekUnit', 'monthUnit', 'sessionUnit'] as const),
+  ...(['dayUnit', 'weekUnit', 'monthUnit', 'sessionUnit', 'countOf'] as const),
   // Subject.
   ...(['dialysis', 'hemo', 'peritoneal'] as const),
   // Changes: the old date comes first with "moved", and right after "insteadOf".
-  ...(['except', 'cancelled', 'moved', 'insteadOf'] as const),
+  ...(['except', 'cancelled', 'moved', 'makeUp', 'insteadOf'] as const),
   // Not sessions: a stamp labels one date (born, issued), "early" one time, and "other" the rest of a sentence.
-  ...(['stamp', 'stampAfter', 'early', 'other'] as const),
+  ...(['stamp', 'stampAfter', 'early', 'other', 'former'] as const),
+  // The number after a place (bed 12) is no day or hour.
+  'place',
   // A filler is skipped. A plain phrase means nothing, though a cue hides inside it.
   ...(['filler', 'plain'] as const),
-];
+] as const;
 export type Cue = (typeof CUES)[number];
 
 export interface WordList {
