@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { Banner, Button, CardHeading, Checkbox, Column, Text } from '../../design';
 import { useWording } from '../../i18n';
 import { useChangeSettings, useRuntime, useSettings } from '../../runtime';
+import { ImportButton } from '../backup';
 import { LanguageChoices, ModeChoices, ShowNamesToggle } from '../settings';
 
 interface Props {
@@ -20,7 +21,10 @@ export function LanguageStep({ onNext }: Props): ReactNode {
     <>
       <CardHeading icon={Languages} title={t('onboarding.language')} subtitle={t('onboarding.changeLater')} />
       <LanguageChoices />
-      <Button label={t('common.continue')} onPress={onNext} />
+      <Column>
+        <Button label={t('common.continue')} onPress={onNext} />
+        <ImportButton label={t('backup.restore')} onImported={onNext} />
+      </Column>
     </>
   );
 }

@@ -1,3 +1,5 @@
 export { LanguageChoices } from './LanguageChoices';
 export { ModeChoices } from './ModeChoices';
+export { PrivacyScreen } from './PrivacyScreen';
+export { SettingsScreen } from './SettingsScreen';
 export { ShowNamesToggle } from './ShowNamesToggle';

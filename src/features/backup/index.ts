@@ -1,0 +1,3 @@
+export { BackupCard } from './BackupCard';
+export { EraseRow } from './EraseRow';
+export { ImportButton } from './ImportButton';
