@@ -12,6 +12,9 @@ import {
   phoneScheduler,
   showRemindersInForeground,
 } from './src/services/reminders/phoneReminders';
+import { phoneCamera } from './src/services/scanner/phoneCamera';
+import { phonePhotos } from './src/services/scanner/phonePhotos';
+import { phoneRecognizer } from './src/services/scanner/phoneRecognizer';
 import { phoneAssets } from './src/services/storage/phoneAssets';
 import { phoneStorage } from './src/services/storage/phoneStorage';
 import { phoneClock, phoneDevice } from './src/services/system/phoneSystem';
@@ -25,6 +28,7 @@ const launcher = createLauncher({
   picker: phonePicker,
   printer: phonePrinter,
   rating: phoneRating,
+  scanner: { camera: phoneCamera, photos: phonePhotos, recognizer: phoneRecognizer },
   scheduler: phoneScheduler,
   storage: phoneStorage,
 });

@@ -7,6 +7,7 @@ import { loadSample } from './samples';
 import { keepBundleAtHand } from './standIns/assets';
 import { devClock } from './standIns/clock';
 import { devReminders } from './standIns/reminders';
+import { keepTesseractAtHand } from './standIns/scanner/tesseract';
 
 /** Changes something outside the app, which then finds out as it does on returning to the foreground. */
 async function outside(change: () => void): Promise<void> {
@@ -29,7 +30,10 @@ export const controls = {
     await (await launcher.start()).reminders.settled();
     return devReminders.pending();
   },
-  keepBundleAtHand,
+  async keepBundleAtHand(): Promise<void> {
+    await keepBundleAtHand();
+    await keepTesseractAtHand();
+  },
 };
 
 declare global {

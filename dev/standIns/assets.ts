@@ -6,7 +6,7 @@ import type { Assets } from '../../src/services/storage/storage';
 const content = require.context('../../src/content', true, /\.jsonc$/);
 const fetched = new Map<number, Promise<Blob>>();
 
-function fileOf(asset: number): Promise<Blob> {
+export function fileOf(asset: number): Promise<Blob> {
   const file = fetched.get(asset) ?? fetch(Asset.fromModule(asset).uri).then((response) => response.blob());
   fetched.set(asset, file);
   file.catch(() => fetched.delete(asset));

@@ -3,6 +3,7 @@ import type { Picker } from './picker/picker';
 import type { Printer } from './printer/printer';
 import type { Rating } from './rating/rating';
 import type { NotificationCenter, ReminderScheduler } from './reminders/reminders';
+import type { Scanner } from './scanner/scanner';
 import type { Assets, Storage } from './storage/storage';
 import type { Clock, Device } from './system/system';
 
@@ -16,6 +17,7 @@ export interface Services {
   picker: Picker;
   printer: Printer;
   rating: Rating;
+  scanner: Scanner;
   scheduler: ReminderScheduler;
   storage: Storage;
 }
