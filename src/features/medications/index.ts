@@ -1,7 +1,7 @@
 export { AddMedicationButton } from './AddMedicationButton';
 export { nextDoseText, supplyText } from './courseText';
 export { MedicationEditor } from './editor/MedicationEditor';
-export { EditMedicationScreen, NewMedicationScreen } from './editor/screens';
+export { EditMedicationScreen } from './editor/screens';
 export type { MedicationForm } from './editor/values';
 export { formIcon } from './formIcon';
 export { LowStockBanner } from './LowStockBanner';

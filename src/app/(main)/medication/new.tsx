@@ -1,1 +1,1 @@
-export { NewMedicationScreen as default } from '../../../features/medications';
+export { AddMedicationScreen as default } from '../../../features/scan';

@@ -16,8 +16,8 @@ interface Props {
   medication?: Medication;
   /** What a new medication starts from. */
   draft?: Partial<MedicationInput>;
-  /** Drawn above the fields. */
-  above?(form: MedicationForm): ReactNode;
+  /** Drawn above the fields. `fillIn` sets some of them and keeps the rest. */
+  above?(form: MedicationForm, fillIn: (known: Partial<MedicationInput>) => void): ReactNode;
   onSaved?(): void;
 }
 
@@ -44,6 +44,12 @@ export function MedicationEditor({
   });
   const { isDirty } = useFormState({ control: form.control });
 
+  function fillIn(known: Partial<MedicationInput>): void {
+    const typed = Object.entries(toValues(known, today, remindByDefault, format));
+    const changes = Object.fromEntries(typed.filter(([field]) => field in known));
+    form.reset({ ...form.getValues(), ...changes }, { keepDefaultValues: true });
+  }
+
   async function save(input: MedicationInput): Promise<void> {
     const stock = form.getValues('stock') === defaultValues.stock ? undefined : input.stock;
     const done = await write((db, moment) =>
@@ -64,7 +70,7 @@ export function MedicationEditor({
         />
       }
     >
-      {above?.(form)}
+      {above?.(form, fillIn)}
       <MedicineCard form={form} />
       <ScheduleCard form={form} saved={medication} />
       <ExtrasCards form={form} />

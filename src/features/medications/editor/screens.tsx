@@ -2,10 +2,6 @@ import type { ReactNode } from 'react';
 import { CourseRoute } from '../CourseRoute';
 import { MedicationEditor } from './MedicationEditor';
 
-export function NewMedicationScreen(): ReactNode {
-  return <MedicationEditor />;
-}
-
 export function EditMedicationScreen(): ReactNode {
   return <CourseRoute>{({ medication }) => <MedicationEditor medication={medication} />}</CourseRoute>;
 }

@@ -1,0 +1,1 @@
+export { PrescriptionLayout as default } from '../../../../features/scan';
