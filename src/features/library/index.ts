@@ -1,0 +1,2 @@
+export { ArticleScreen } from './ArticleScreen';
+export { LibraryScreen } from './LibraryScreen';
