@@ -1,5 +1,7 @@
 import { and, gte, lt } from 'drizzle-orm';
 import type { Session, SessionType } from '../core/dialysis/session';
+import type { Medication } from '../core/medications/medication';
+import { isRunning } from '../core/medications/schedule';
 import {
   buildReport,
   compareMonths,
@@ -9,8 +11,9 @@ import {
   type Period,
   type Report,
 } from '../core/reports';
-import { instantsOf, type DateRange, type Moment, type Month } from '../core/time';
+import { instantsOf, monthOf, type DateRange, type LocalDate, type Moment, type Month } from '../core/time';
 import type { Db } from './database';
+import { currentMedications } from './medications';
 import { sessions } from './schema';
 
 function sessionsIn(db: Db, range: DateRange, zone: string): Promise<Session[]> {
@@ -37,4 +40,25 @@ export async function loadMonths(
   type: SessionType | null,
 ): Promise<MonthFigures[]> {
   return compareMonths(await sessionsIn(db, monthDatesNeeded(last), moment.zone), last, moment, type);
+}
+
+/** All that goes into the PDF. */
+export interface Handout {
+  report: Report;
+  months: MonthFigures[];
+  medications: Medication[];
+  today: LocalDate;
+}
+
+export async function loadHandout(
+  db: Db,
+  moment: Moment,
+  period: Period,
+  type: SessionType | null,
+): Promise<Handout> {
+  const { today } = moment;
+  const report = await loadReport(db, moment, period, type);
+  const months = await loadMonths(db, moment, monthOf(report.range.to), report.only);
+  const medications = (await currentMedications(db)).filter((medication) => isRunning(medication, today));
+  return { report, months, medications, today };
 }

@@ -1,6 +1,6 @@
 import { fluidOf, hasLapsed, NO_MEASUREMENTS, type Session } from '../dialysis/session';
 import { sortBy } from '../lists';
-import { dateAt, daysBetween, type LocalDate, type Moment } from '../time';
+import { dateAt, daysBetween, timeAt, type ClockTime, type LocalDate, type Moment } from '../time';
 import { exact } from './stats';
 
 /** A gain is measured only from a session at most this many days earlier. */
@@ -12,8 +12,9 @@ export interface Pressure {
 }
 
 /** A session as a report counts it. Every measure is blank unless the session was completed. */
-export interface Entry extends Pick<Session, 'id' | 'type' | 'scheduledStart' | 'durationMin' | 'notes'> {
+export interface Entry extends Pick<Session, 'id' | 'type' | 'durationMin' | 'notes'> {
   date: LocalDate;
+  time: ClockTime;
   outcome: Outcome;
   before: Pressure | null;
   after: Pressure | null;
@@ -65,10 +66,10 @@ function entryOf(stored: Session, previousHemo: Entry | undefined, moment: Momen
   return {
     id,
     type,
-    scheduledStart,
     durationMin,
     notes,
     date,
+    time: timeAt(scheduledStart, moment.zone),
     outcome: outcomeOf(session, moment),
     before: pressureOf(session.bpPreSys, session.bpPreDia),
     after: pressureOf(session.bpPostSys, session.bpPostDia),

@@ -1,17 +1,8 @@
-import { percentOf } from '../numbers';
-import type { Entry, Outcome, Pressure } from './entries';
+import { completionOf, type Completion } from './completion';
+import type { Entry, Pressure } from './entries';
 import { hemoFiguresOf, peritonealFiguresOf, type HemoFigures, type PeritonealFigures } from './fluid';
 import { statsOf, type Stats } from './stats';
 import { wellnessOf, type Wellness } from './wellness';
-
-export interface Completion {
-  /** A whole percentage. */
-  rate: number | null;
-  completed: number;
-  /** Includes those not logged. */
-  missed: number;
-  outcomes: Record<Outcome, number>;
-}
 
 export interface PressureStats {
   sys: Stats;
@@ -24,14 +15,6 @@ export interface Figures {
   hemo: HemoFigures;
   peritoneal: PeritonealFigures;
   wellness: Wellness;
-}
-
-function completionOf(entries: readonly Entry[]): Completion {
-  const outcomes = { completed: 0, missed: 0, notLogged: 0, cancelled: 0, planned: 0 };
-  for (const { outcome } of entries) outcomes[outcome] += 1;
-  const { completed } = outcomes;
-  const missed = outcomes.missed + outcomes.notLogged;
-  return { rate: percentOf(completed, completed + missed), completed, missed, outcomes };
 }
 
 function pressureStatsOf(readings: readonly (Pressure | null)[]): PressureStats | null {

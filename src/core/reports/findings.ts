@@ -22,7 +22,7 @@ export function isLow(reading: Pressure | null): boolean {
   return reading !== null && reading.sys < REFERENCE.lowSystolic;
 }
 
-const APPLIES: Record<FindingKind, (entry: Entry) => boolean> = {
+export const isFinding: Record<FindingKind, (entry: Entry) => boolean> = {
   missed: ({ outcome }) => outcome === 'missed' || outcome === 'notLogged',
   lowPressure: ({ before, after }) => isLow(before) || isLow(after),
   fastRemoval: ({ removalRate }) => removalRate !== null && removalRate > REFERENCE.removalRate,
@@ -30,7 +30,7 @@ const APPLIES: Record<FindingKind, (entry: Entry) => boolean> = {
 };
 
 export function findingsOf(entries: readonly Entry[]): Finding[] {
-  return FINDING_KINDS.map((kind) => ({ kind, entries: entries.filter(APPLIES[kind]).reverse() })).filter(
+  return FINDING_KINDS.map((kind) => ({ kind, entries: entries.filter(isFinding[kind]).reverse() })).filter(
     (finding) => finding.entries.length > 0,
   );
 }

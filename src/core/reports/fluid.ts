@@ -24,6 +24,7 @@ export interface PeritonealFigures {
 
 export interface ExchangeDay {
   date: LocalDate;
+  exchanges: Entry[];
   totalMl: number;
   /** No exchange is still planned, and every completed one was measured. */
   whole: boolean;
@@ -55,7 +56,7 @@ export function exchangeDays(entries: readonly Entry[]): ExchangeDay[] {
   );
   return [...days].flatMap(([date, exchanges]) => {
     const fluid = statsOf(exchanges.map((entry) => entry.fluidMl));
-    return fluid ? [{ date, totalMl: fluid.total, whole: !exchanges.some(leavesDayOpen) }] : [];
+    return fluid ? [{ date, exchanges, totalMl: fluid.total, whole: !exchanges.some(leavesDayOpen) }] : [];
   });
 }
 

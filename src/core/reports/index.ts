@@ -1,7 +1,9 @@
 export type { Entry, Outcome, Pressure } from './entries';
-export type { Completion, Figures, PressureStats } from './figures';
-export { isLow, REFERENCE, type Finding, type FindingKind } from './findings';
-export { exchangeDays, TARGET_MARGIN_KG } from './fluid';
+export { OUTCOMES, sessionDays } from './completion';
+export type { Figures, PressureStats } from './figures';
+export { changeOf, headlineOf, headlinesFor, type Headline, type HeadlineKey } from './headlines';
+export { isFinding, isLow, REFERENCE, type Finding, type FindingKind } from './findings';
+export { exchangeDays, TARGET_MARGIN_KG, type ExchangeDay } from './fluid';
 export type { Period } from './period';
 export * from './report';
 export type { Stats } from './stats';

@@ -36,11 +36,11 @@ export function wellnessOf(entries: readonly Entry[]): Wellness {
 /** The mean score of each calendar week that has one, with the first and last dates scored in it. */
 export function weeklyWellness(
   entries: readonly Entry[],
-  firstWeekday: number,
+  weekdays: readonly number[],
 ): (DateRange & { mean: number })[] {
   const weeks = groupBy(
     entries.filter((entry) => entry.wellness !== null),
-    ({ date }) => addDays(date, -((weekdayOf(date) - firstWeekday + 7) % 7)),
+    ({ date }) => addDays(date, -weekdays.indexOf(weekdayOf(date))),
   );
   return [...weeks.values()].map((week) => ({
     from: week[0].date,

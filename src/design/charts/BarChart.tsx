@@ -25,5 +25,5 @@ export function BarChart({ label, range, bars, include, valueText }: Props): Rea
     { range, include, valueText, series: [{ kind: 'bars', ink: 'accent', points }] },
     format,
   );
-  return <Chart key={range.from} graph={graph} label={label} stops={points} height={160} />;
+  return <Chart graph={graph} label={label} stops={points} height={160} />;
 }

@@ -37,13 +37,15 @@ function Legend({ legend }: Pick<Graph, 'legend'>): ReactNode {
   );
 }
 
-/** Give it a `key` that changes with its dates, so that a choice does not carry over. */
 export function Chart({ graph, label, stops, height = 180 }: ChartProps): ReactNode {
   const [width, setWidth] = useState(0);
-  const [index, setIndex] = useState(-1);
+  const [choice, setChoice] = useState<{ index: number; day?: number }>({ index: -1 });
   const touched = useRef<Spot | null>(null);
   const drawing = width > 0 ? graph.draw({ width, height }) : null;
+  // A choice lapses when another period puts another day in its place.
+  const index = stops[choice.index]?.day === choice.day ? choice.index : -1;
   const chosen = stops[index];
+  const setIndex = (next: number): void => setChoice({ index: next, day: stops[next]?.day });
 
   function noteTouch({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
     touched.current = Number.isFinite(locationX) ? { x: locationX, y: locationY } : null;

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useWording } from '../../i18n';
 import { Button, IconButton } from '../components/Button';
-import { Column, Direction } from '../components/Layout';
+import { Column, Direction, Row } from '../components/Layout';
 import { Text } from '../components/Text';
 import { themed } from '../theme';
 import { space } from '../tokens';
@@ -11,7 +11,7 @@ import { space } from '../tokens';
 export interface Reading {
   title: string;
   lines: string[];
-  action?: { label: string; onPress(): unknown };
+  actions?: { label: string; spoken?: string; onPress(): unknown }[];
 }
 
 interface Props {
@@ -22,7 +22,7 @@ interface Props {
 }
 
 /** The values at a chosen point. Its arrows follow the chart, which runs left to right. */
-export function Readout({ reading: { title, lines, action }, isFirst, isLast, onStep }: Props): ReactNode {
+export function Readout({ reading: { title, lines, actions }, isFirst, isLast, onStep }: Props): ReactNode {
   const { t } = useWording();
   const styles = useStyles();
   return (
@@ -53,7 +53,13 @@ export function Readout({ reading: { title, lines, action }, isFirst, isLast, on
           onPress={() => onStep(1)}
         />
       </Direction>
-      {action && <Button compact {...action} />}
+      {actions && (
+        <Row wrap>
+          {actions.map((action, index) => (
+            <Button key={index} compact grow {...action} />
+          ))}
+        </Row>
+      )}
     </Column>
   );
 }

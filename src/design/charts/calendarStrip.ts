@@ -86,7 +86,7 @@ function draw(range: DateRange, marks: readonly DayMarks[], size: Size, format: 
   };
 }
 
-/** A column for each week and a row for each weekday. On a shared date, later marks cover earlier ones. */
+/** A column for each week and a row for each weekday. */
 export function calendarStrip(range: DateRange, marks: readonly DayMarks[], format: Format): Graph {
   const centre = { x: SWATCH.width / 2, y: SWATCH.height / 2 };
   return {

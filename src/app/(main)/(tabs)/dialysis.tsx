@@ -1,0 +1,1 @@
+export { DialysisScreen as default } from '../../../features/reports';

@@ -1,0 +1,46 @@
+import type { SessionType } from '../dialysis/session';
+import type { Figures } from './figures';
+import { exact } from './stats';
+
+export type HeadlineKey = 'completion' | 'before' | 'after' | SessionType | 'wellness';
+
+/** Rounded as it is shown. A blood pressure's `value` is its systolic. */
+export interface Headline {
+  value: number;
+  dia?: number;
+}
+
+const whole = (value: number): number => exact(Math.sign(value) * Math.round(exact(Math.abs(value))));
+
+/** Always a rate or a mean, never a total, so that periods of unequal length compare. */
+export function headlineOf(key: HeadlineKey, figures: Figures): Headline | null {
+  const { completion, pressure, hemo, peritoneal, wellness } = figures;
+  switch (key) {
+    case 'completion':
+      return completion.rate === null ? null : { value: completion.rate };
+    case 'before':
+    case 'after': {
+      const stats = pressure[key];
+      return stats && { value: whole(stats.sys.mean), dia: whole(stats.dia.mean) };
+    }
+    case 'hemo':
+      return hemo.fluid && { value: whole(hemo.fluid.mean) };
+    case 'peritoneal':
+      return peritoneal.fluidPerDay && { value: whole(peritoneal.fluidPerDay.mean) };
+    case 'wellness':
+      return wellness.score && { value: whole(wellness.score.mean * 10) / 10 };
+  }
+}
+
+/** The difference of the figures as shown, so that a reader's own subtraction agrees with it. */
+export function changeOf(current: Headline, previous: Headline): Headline {
+  const value = exact(current.value - previous.value);
+  return current.dia === undefined || previous.dia === undefined
+    ? { value }
+    : { value, dia: current.dia - previous.dia };
+}
+
+/** The four figures of an overview. Fluid has one for each type, since types are never pooled. */
+export function headlinesFor({ pressure }: Figures, types: readonly SessionType[]): HeadlineKey[] {
+  return ['completion', pressure.after && !pressure.before ? 'after' : 'before', ...types, 'wellness'];
+}

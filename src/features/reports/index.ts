@@ -1,0 +1,1 @@
+export { DialysisScreen } from './DialysisScreen';

@@ -1,0 +1,99 @@
+import type { Medication } from '../../../core/medications/medication';
+import type { Finding } from '../../../core/reports';
+import { html, type Content, type Html } from '../../../core/reports/html';
+import { svgMarkup } from '../../../design/charts';
+import { amountText, medicationTitle, scheduleText, type Wording } from '../../../i18n';
+import { findingFact, findingTitle } from '../findings';
+import type { Tile } from '../headlines';
+import type { Measure, Section } from '../sections';
+
+/** Wider than a panel, so that a chart's marks and labels shrink to suit the print. */
+const CHART_WIDTH = 420;
+const FINDINGS_LISTED = 4;
+
+export function panel(title: Content, body: Content): Html {
+  return html`<section>
+    <h2>${title}</h2>
+    ${body}
+  </section>`;
+}
+
+export function tileBox({ title, value, unit, caption, change, previous }: Tile): Html {
+  return html`<div>
+    <b>${title}</b>
+    <p><strong>${value}</strong> <bdi>${unit}</bdi></p>
+    <p><small>${caption}</small></p>
+    <p>
+      <b>${change?.text ?? null}</b> <small><bdi>${previous}</bdi></small>
+    </p>
+  </div>`;
+}
+
+function measureLine({ label, value, unit, details }: Measure): Html {
+  return html`<p>
+    ${label} <b><bdi>${value}</bdi> <bdi>${unit ?? null}</bdi></b>
+    <small><bdi>${details.join(' · ')}</bdi></small>
+  </p>`;
+}
+
+export function sectionPanel(section: Section, chartHeight: number, { t }: Wording): Html {
+  const { title, subtitle, leads, measures, chart, caption } = section;
+  const heading = html`${title} <small>${subtitle ?? null}</small>`;
+  if (chart.stops.length === 0) return panel(heading, t('reports.pdf.noneRecorded'));
+  const lines = [...leads, ...measures].map(measureLine);
+  // The calendar has no lines of figures above it, and takes their room.
+  const height = chartHeight + (lines.length === 0 ? 48 : 0);
+  const keys = chart.graph.legend.map(({ label, swatch }) => html`<span>${svgMarkup(swatch)}${label}</span>`);
+  return panel(heading, [
+    lines,
+    html`<div class="chart">${svgMarkup(chart.graph.draw({ width: CHART_WIDTH, height }))}</div>`,
+    html`<small class="legend">${keys}${caption ?? null}</small>`,
+  ]);
+}
+
+function findingLine({ kind, entries }: Finding, wording: Wording): Html {
+  const { t, format } = wording;
+  const listed = entries
+    .slice(0, FINDINGS_LISTED)
+    .map(
+      (entry) =>
+        html`<bdi
+          >${format.date(entry.date, 'short')} <small>(${findingFact(kind, entry, wording)})</small></bdi
+        > `,
+    );
+  const earlier = entries.length - listed.length;
+  return html`<p class="finding">
+    <b>${t('reports.labelled', { label: findingTitle(kind, wording), value: entries.length })}</b>
+    ${listed.map((item) => [' · ', item])}
+    ${earlier > 0 ? [' · ', t('reports.findings.earlier', { number: earlier })] : null}
+  </p>`;
+}
+
+export function findingsPanel(findings: readonly Finding[], wording: Wording): Html {
+  const lines = findings.map((finding) => findingLine(finding, wording));
+  return panel(
+    wording.t('reports.findings.title'),
+    lines.length > 0 ? lines : wording.t('reports.findings.none'),
+  );
+}
+
+function medicationLine(medication: Medication, wording: Wording): Html {
+  const first = amountText(medication.doseAmount, medication.doseUnit, wording);
+  const use = wording.t('common.pair', { first, second: scheduleText(medication, wording) });
+  return html`<li>
+    <b><bdi>${medicationTitle(medication, wording)}</bdi></b> <small>${use}</small>
+  </li>`;
+}
+
+export function medicationsPanel(medications: readonly Medication[], wording: Wording): Html {
+  const { t } = wording;
+  const lines = medications.map((medication) => medicationLine(medication, wording));
+  return panel(
+    t('reports.pdf.medications'),
+    lines.length > 0
+      ? html`<ul class="medications">
+          ${lines}
+        </ul>`
+      : t('reports.pdf.noneRecorded'),
+  );
+}

@@ -1,0 +1,104 @@
+import type { SessionType } from '../../../core/dialysis/session';
+import { exchangeDays, type Entry, type ExchangeDay, type Report, type Stats } from '../../../core/reports';
+import { datePlot, middayOf, type Series } from '../../../design/charts';
+import type { Wording } from '../../../i18n';
+import { fluidText, numberText, rangeText } from '../words';
+import {
+  blankMeasure,
+  dayStop,
+  meanMeasure,
+  pointsOf,
+  sessionStop,
+  type Measure,
+  type Section,
+} from './section';
+
+const SMALLEST_AXIS_ML = 100;
+
+function heading(type: SessionType, { t }: Wording): Pick<Section, 'key' | 'title' | 'subtitle' | 'empty'> {
+  return {
+    key: type,
+    title: t('reports.fluid.title'),
+    subtitle: t(`dialysis.type.${type}`),
+    empty: t('reports.fluid.empty'),
+  };
+}
+
+function perSession(fluid: Stats | null, wording: Wording): Measure {
+  const { t } = wording;
+  return meanMeasure(
+    fluid,
+    { label: t('reports.fluid.perSession'), unit: t('reports.unit.ml'), digits: 0 },
+    wording,
+  );
+}
+
+function perDay(days: Stats | null, wording: Wording): Measure {
+  const { t } = wording;
+  const label = t('reports.fluid.perDay');
+  if (!days) return blankMeasure(label);
+  const details = [
+    t('common.days', { count: days.count }),
+    ...(days.count > 1 ? [rangeText(days, 0, wording)] : []),
+  ];
+  return { label, value: numberText(days.mean, 0, wording), unit: t('reports.unit.ml'), details };
+}
+
+function total(fluid: Stats | null, wording: Wording): Measure {
+  const { t } = wording;
+  const label = t('reports.fluid.total');
+  if (!fluid) return blankMeasure(label);
+  const details = [t('reports.sessionCount', { count: fluid.count })];
+  return { label, value: numberText(fluid.total, 0, wording), unit: t('reports.unit.ml'), details };
+}
+
+function fluidOrStatus({ fluidMl, outcome }: Entry, wording: Wording): string {
+  return fluidMl === null ? wording.t(`dialysis.status.${outcome}`) : fluidText(fluidMl, wording);
+}
+
+export function hemoSection({ hemo, entries, range }: Report, wording: Wording): Section {
+  const measured = entries.filter(({ type, fluidMl }) => type === 'hemo' && fluidMl !== null);
+  const points = pointsOf(measured, (entry) => entry.fluidMl);
+  return {
+    ...heading('hemo', wording),
+    leads: [perSession(hemo.fluid, wording), total(hemo.fluid, wording)],
+    chart: {
+      graph: datePlot(
+        { range, include: [SMALLEST_AXIS_ML], series: [{ kind: 'bars', ink: 'accent', points }] },
+        wording.format,
+      ),
+      stops: measured.map((entry) => sessionStop(entry, () => [fluidOrStatus(entry, wording)], wording)),
+    },
+    measures: [],
+  };
+}
+
+function dayBars(days: readonly ExchangeDay[], whole: boolean, { t }: Wording): Series {
+  return {
+    kind: 'bars',
+    ink: 'accent',
+    hollow: !whole,
+    label: t(whole ? 'reports.fluid.wholeDay' : 'reports.fluid.partDay'),
+    points: days
+      .filter((day) => day.whole === whole)
+      .map((day) => ({ day: middayOf(day.date), value: day.totalMl })),
+  };
+}
+
+export function peritonealSection({ peritoneal, entries, range }: Report, wording: Wording): Section {
+  const days = exchangeDays(entries);
+  const series = [dayBars(days, true, wording), dayBars(days, false, wording)];
+  const each = (entry: Entry): string => fluidOrStatus(entry, wording);
+  return {
+    ...heading('peritoneal', wording),
+    leads: [perDay(peritoneal.fluidPerDay, wording), total(peritoneal.fluid, wording)],
+    chart: {
+      graph: datePlot({ range, include: [SMALLEST_AXIS_ML], series }, wording.format),
+      stops: days.map(({ date, exchanges, totalMl }) =>
+        dayStop(date, exchanges, { lines: () => [fluidText(totalMl, wording)], each }, wording),
+      ),
+    },
+    caption: wording.t('reports.fluid.dayNote'),
+    measures: [perSession(peritoneal.fluid, wording)],
+  };
+}
