@@ -56,7 +56,7 @@ export function Canvas({ drawing, over = [] }: { drawing: Drawing; over?: readon
           style={[
             styles.label,
             { top: y - LABEL.height / 2 },
-            leads ? { end: width - x } : { start: x - LABEL.width / 2, width: LABEL.width },
+            leads ? { right: width - x } : { left: x - LABEL.width / 2, width: LABEL.width },
           ]}
         >
           {text}

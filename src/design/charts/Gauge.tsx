@@ -27,16 +27,16 @@ export function Gauge({ value, track, zone: { from, to }, valueText }: GaugeProp
   return (
     <Direction ltr aria-hidden style={styles.gauge}>
       <View style={styles.track}>
-        <View style={[styles.zone, { start: at(from ?? track[0]), end: `${100 - percent(to)}%` }]} />
+        <View style={[styles.zone, { left: at(from ?? track[0]), right: `${100 - percent(to)}%` }]} />
         {limits.map((limit) => (
-          <View key={limit} style={[styles.limit, { start: at(limit) }]}>
+          <View key={limit} style={[styles.limit, { left: at(limit) }]}>
             <View style={styles.tick} />
             <Text size="small" color="muted" allowFontScaling={false}>
               {valueText(limit)}
             </Text>
           </View>
         ))}
-        <View style={[styles.marker, { start: at(value) }]} />
+        <View style={[styles.marker, { left: at(value) }]} />
       </View>
     </Direction>
   );
@@ -56,7 +56,7 @@ const useStyles = themed((colors) => ({
     position: 'absolute',
     top: -3,
     width: LIMIT_WIDTH,
-    marginStart: -LIMIT_WIDTH / 2,
+    marginLeft: -LIMIT_WIDTH / 2,
     alignItems: 'center',
     gap: 2,
   },
@@ -66,7 +66,7 @@ const useStyles = themed((colors) => ({
     top: -5,
     width: MARKER,
     height: MARKER,
-    marginStart: -MARKER / 2,
+    marginLeft: -MARKER / 2,
     borderRadius: corner.pill,
     borderWidth: 4,
     borderColor: colors.accent,

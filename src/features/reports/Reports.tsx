@@ -23,7 +23,7 @@ function TypeFilter({
     { value: null, label: t('reports.bothTypes') },
     ...SESSION_TYPES.map((value) => ({ value, label: t(`dialysis.type.${value}`) })),
   ];
-  return <Segments label={t('reports.type')} options={options} value={type} onChange={onChange} />;
+  return <Segments label={t('dialysis.field.type')} options={options} value={type} onChange={onChange} />;
 }
 
 export function Reports(): ReactNode {

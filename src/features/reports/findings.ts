@@ -28,8 +28,8 @@ export function findingFact(kind: FindingKind, entry: Entry, wording: Wording): 
   return format.list(
     labelledLines(
       [
-        [t('reports.before'), isLow(before) ? before : null],
-        [t('reports.after'), isLow(after) ? after : null],
+        [t('dialysis.field.before'), isLow(before) ? before : null],
+        [t('dialysis.field.after'), isLow(after) ? after : null],
       ],
       pressureText,
       wording,

@@ -14,11 +14,11 @@ import { numberText, typesShown } from './words';
 
 const TOPICS = {
   completion: { section: 'completion', title: 'completion', unit: null },
-  before: { section: 'pressure', title: 'pressure', unit: 'mmHg' },
-  after: { section: 'pressure', title: 'pressure', unit: 'mmHg' },
-  hemo: { section: 'hemo', title: 'fluid', unit: 'ml' },
-  peritoneal: { section: 'peritoneal', title: 'fluid', unit: 'ml' },
-  wellness: { section: 'wellness', title: 'wellness', unit: 'score' },
+  before: { section: 'pressure', title: 'pressure', unit: 'dialysis.unit.mmHg' },
+  after: { section: 'pressure', title: 'pressure', unit: 'dialysis.unit.mmHg' },
+  hemo: { section: 'hemo', title: 'fluid', unit: 'dialysis.unit.mL' },
+  peritoneal: { section: 'peritoneal', title: 'fluid', unit: 'dialysis.unit.mL' },
+  wellness: { section: 'wellness', title: 'wellness', unit: 'reports.unit.score' },
 } as const;
 
 const MONTH_ROWS: HeadlineKey[] = ['completion', 'before', 'after', 'hemo', 'peritoneal', 'wellness'];
@@ -49,7 +49,7 @@ function topicOf(key: HeadlineKey, { t }: Wording): Topic {
     section,
     title: t(`reports.${title}.title`),
     caption: t(`reports.headline.${key}`),
-    unit: unit && t(`reports.unit.${unit}`, { best: WELLNESS_SCORES.length }),
+    unit: unit && t(unit, { best: WELLNESS_SCORES.length }),
   };
 }
 

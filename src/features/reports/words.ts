@@ -30,8 +30,7 @@ export function meanPressureText({ sys, dia }: PressureStats, { format }: Wordin
 
 /** "2,000 mL", or "150 mL retained" when negative. */
 export function fluidText(ml: number, { t, format }: Wording): string {
-  const amount = t('dialysis.ml', { value: format.number(Math.abs(ml), 0) });
-  return ml < 0 ? t('reports.fluid.retained', { amount }) : amount;
+  return t(ml < 0 ? 'dialysis.retained' : 'dialysis.ml', { value: format.number(Math.abs(ml), 0) });
 }
 
 export function weightText(kg: number, { t }: Wording): string {

@@ -13,20 +13,20 @@ interface Column {
 
 function columnsOf(report: Report, wording: Wording): Column[] {
   const { t } = wording;
-  const kg = t('reports.unit.kg');
+  const kg = t('dialysis.unit.kg');
   const mixed = typesShown(report).length > 1;
   const number = (value: number | null, digits = 0): string | null =>
     value === null ? null : numberText(value, digits, wording);
   const weight = (value: number | null): string | null =>
     number(value, Number(value?.toFixed(1)) === value ? 1 : 2);
   const pressure = (when: 'before' | 'after'): Column => ({
-    title: t(`reports.${when}`),
-    unit: t('reports.unit.mmHg'),
+    title: t(`dialysis.field.${when}`),
+    unit: t('dialysis.unit.mmHg'),
     text: ({ [when]: reading }) => reading && pressureText(reading, wording),
     flagged: (entry) => isLow(entry[when]),
   });
   const columns: Column[] = [
-    { title: t('reports.type'), text: ({ type }) => (mixed ? t(`dialysis.type.${type}`) : null) },
+    { title: t('dialysis.field.type'), text: ({ type }) => (mixed ? t(`dialysis.type.${type}`) : null) },
     {
       title: t('reports.pdf.status'),
       text: ({ outcome }) => t(`dialysis.status.${outcome}`),
@@ -35,8 +35,8 @@ function columnsOf(report: Report, wording: Wording): Column[] {
     { title: t('reports.pdf.duration'), text: ({ durationMin }) => durationText(durationMin, wording) },
     pressure('before'),
     pressure('after'),
-    { title: t('reports.before'), unit: kg, text: ({ weightPreKg }) => weight(weightPreKg) },
-    { title: t('reports.after'), unit: kg, text: ({ weightPostKg }) => weight(weightPostKg) },
+    { title: t('dialysis.field.before'), unit: kg, text: ({ weightPreKg }) => weight(weightPreKg) },
+    { title: t('dialysis.field.after'), unit: kg, text: ({ weightPostKg }) => weight(weightPostKg) },
     { title: t('reports.weight.target'), unit: kg, text: ({ targetWeightKg }) => weight(targetWeightKg) },
     {
       title: t('reports.pdf.gain'),
@@ -44,7 +44,7 @@ function columnsOf(report: Report, wording: Wording): Column[] {
       text: ({ gain }) => gain && weight(gain.kg),
       flagged: isFinding.largeGain,
     },
-    { title: t('reports.fluid.title'), unit: t('reports.unit.ml'), text: ({ fluidMl }) => number(fluidMl) },
+    { title: t('reports.fluid.title'), unit: t('dialysis.unit.mL'), text: ({ fluidMl }) => number(fluidMl) },
     {
       title: t('reports.weight.rate'),
       unit: t('reports.unit.rate'),

@@ -28,7 +28,7 @@ function perSession(fluid: Stats | null, wording: Wording): Measure {
   const { t } = wording;
   return meanMeasure(
     fluid,
-    { label: t('reports.fluid.perSession'), unit: t('reports.unit.ml'), digits: 0 },
+    { label: t('reports.fluid.perSession'), unit: t('dialysis.unit.mL'), digits: 0 },
     wording,
   );
 }
@@ -41,7 +41,7 @@ function perDay(days: Stats | null, wording: Wording): Measure {
     t('common.days', { count: days.count }),
     ...(days.count > 1 ? [rangeText(days, 0, wording)] : []),
   ];
-  return { label, value: numberText(days.mean, 0, wording), unit: t('reports.unit.ml'), details };
+  return { label, value: numberText(days.mean, 0, wording), unit: t('dialysis.unit.mL'), details };
 }
 
 function total(fluid: Stats | null, wording: Wording): Measure {
@@ -49,7 +49,7 @@ function total(fluid: Stats | null, wording: Wording): Measure {
   const label = t('reports.fluid.total');
   if (!fluid) return blankMeasure(label);
   const details = [t('reports.sessionCount', { count: fluid.count })];
-  return { label, value: numberText(fluid.total, 0, wording), unit: t('reports.unit.ml'), details };
+  return { label, value: numberText(fluid.total, 0, wording), unit: t('dialysis.unit.mL'), details };
 }
 
 function fluidOrStatus({ fluidMl, outcome }: Entry, wording: Wording): string {

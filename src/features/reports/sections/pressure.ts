@@ -15,7 +15,7 @@ import {
 
 function average(when: 'before' | 'after', { pressure }: Report, wording: Wording): Measure {
   const { t } = wording;
-  const label = t(`reports.${when}`);
+  const label = t(`dialysis.field.${when}`);
   const stats = pressure[when];
   if (!stats) return blankMeasure(label);
   const { count } = stats.sys;
@@ -26,7 +26,7 @@ function average(when: 'before' | 'after', { pressure }: Report, wording: Wordin
   return {
     label,
     value: meanPressureText(stats, wording),
-    unit: t('reports.unit.mmHg'),
+    unit: t('dialysis.unit.mmHg'),
     details: [t('reports.pressure.readings', { count }), ...(count > 1 ? ranges : [])],
   };
 }
@@ -34,7 +34,7 @@ function average(when: 'before' | 'after', { pressure }: Report, wording: Wordin
 export function pressureSection(report: Report, wording: Wording): Section {
   const { t, format } = wording;
   const measured = report.entries.filter(({ before, after }) => before ?? after);
-  const [before, after] = [t('reports.before'), t('reports.after')];
+  const [before, after] = [t('dialysis.field.before'), t('dialysis.field.after')];
   const series = [
     { ...BEFORE, label: before, points: pointsOf(measured, (entry) => entry.before?.sys) },
     { ...BEFORE, points: pointsOf(measured, (entry) => entry.before?.dia) },
@@ -52,7 +52,7 @@ export function pressureSection(report: Report, wording: Wording): Section {
     );
   const change = {
     label: t('reports.pressure.change'),
-    unit: t('reports.unit.mmHg'),
+    unit: t('dialysis.unit.mmHg'),
     digits: 0,
     signed: true,
   };

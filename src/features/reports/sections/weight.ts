@@ -7,7 +7,12 @@ import { AFTER, BEFORE, meanMeasure, pointsOf, sessionStop, type Measure, type S
 function againstTarget({ hemo }: Report, wording: Wording): Measure {
   const { t, format } = wording;
   const { overTargetKg, aboveTarget: above, belowTarget: below } = hemo;
-  const look = { label: t('reports.weight.overTarget'), unit: t('reports.unit.kg'), digits: 1, signed: true };
+  const look = {
+    label: t('reports.weight.overTarget'),
+    unit: t('dialysis.unit.kg'),
+    digits: 1,
+    signed: true,
+  };
   const measure = { ...meanMeasure(overTargetKg, look, wording), note: t('reports.weight.overTargetNote') };
   if (!overTargetKg) return measure;
   const margin = weightText(TARGET_MARGIN_KG, wording);
@@ -31,7 +36,7 @@ function gain({ hemo: { gainKg, gainPercent } }: Report, wording: Wording): Meas
   return {
     ...meanMeasure(
       gainKg,
-      { label: t('reports.weight.gain'), unit: t('reports.unit.kg'), digits: 1 },
+      { label: t('reports.weight.gain'), unit: t('dialysis.unit.kg'), digits: 1 },
       wording,
     ),
     note: t('reports.weight.gainNote', { limit: format.percent(REFERENCE.gainPercent) }),
@@ -67,7 +72,11 @@ export function weightSection(report: Report, wording: Wording): Section {
   const weighed = report.entries.filter(
     ({ type, weightPreKg, weightPostKg }) => type === 'hemo' && (weightPreKg ?? weightPostKg) !== null,
   );
-  const [before, after, target] = [t('reports.before'), t('reports.after'), t('reports.weight.target')];
+  const [before, after, target] = [
+    t('dialysis.field.before'),
+    t('dialysis.field.after'),
+    t('reports.weight.target'),
+  ];
   const series: Series[] = [
     { ...BEFORE, label: before, filled: true, points: pointsOf(weighed, (entry) => entry.weightPreKg) },
     { ...AFTER, label: after, points: pointsOf(weighed, (entry) => entry.weightPostKg) },
@@ -86,7 +95,7 @@ export function weightSection(report: Report, wording: Wording): Section {
   return {
     key: 'weight',
     title: t('reports.weight.title'),
-    subtitle: t('common.pair', { first: t('dialysis.type.hemo'), second: t('reports.unit.kg') }),
+    subtitle: t('common.pair', { first: t('dialysis.type.hemo'), second: t('dialysis.unit.kg') }),
     leads: [],
     chart: {
       graph: datePlot({ range: report.range, series }, format),
