@@ -26,7 +26,7 @@ describe('documents', () => {
   });
 
   it('reads most held-out documents without a fault', () => {
-    expect(shareRead(heldOut)).toBeGreaterThanOrEqual(0.85);
+    expect(shareRead(heldOut)).toBeGreaterThanOrEqual(0.9);
   });
 
   it.each([

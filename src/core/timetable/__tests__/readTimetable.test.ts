@@ -107,6 +107,10 @@ describe('questions for the preview', () => {
     expect(starts(text, 'en-GB', { range, time: '13:00' })).toEqual(['2027-01-18 07:00', '2027-01-21 13:00']);
   });
 
+  it('does not take its time from the date of the letter', () => {
+    expect(starts('Renal unit, 6 January 2027 15:42\nMondays, 11 - 17 January')).toEqual(['2027-01-11 null']);
+  });
+
   it('does not guess between shifts', () => {
     expect(starts('Shift 1: 06:00-10:00\nShift 2: 11:00-15:00\n11 and 13 January')).toEqual([
       '2027-01-11 null',

@@ -84,7 +84,8 @@ function boundAt(tokens: Token[], index: number): 'start' | 'end' | 'week' | und
   if (is(label, 'to') && !tokens.slice(Math.max(0, index - 2), index + 2).some((token) => token === label))
     return undefined;
   if (is(label, 'weekOf')) return 'week';
-  if (is(label, 'from', 'early')) return 'start';
+  // Portuguese "início a" starts on a date, though "a" alone runs to it.
+  if (is(label, 'from', 'early') || (is(label, 'to') && is(tokens[index - 2], 'from'))) return 'start';
   return is(label, 'to', 'until') ? 'end' : undefined;
 }
 

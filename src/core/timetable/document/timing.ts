@@ -51,15 +51,17 @@ function startOf({ minutes, settled }: PrintedTime, shifts: string[]): ClockTime
 export function timingOf(entries: Entry[], sources: Entry[]): (entry: Entry, date: LocalDate) => Slot[] {
   const giving = new Set(sources);
   const others = entries.filter((entry) => !giving.has(entry));
-  const general = others.filter((entry) => isTimed(entry) && entry.weekdays.length === 0);
+  const general = others.filter((entry) => isTimed(entry) && (!hasDays(entry) || !!entry.start));
   const patterns = entries.filter((entry) => isTimed(entry) && entry.weekdays.length > 0);
   const legend = legendOf([...general, ...patterns]);
   const assigned = others
     .filter((entry) => !isTimed(entry) && entry.shifts.length <= 2)
     .flatMap(({ shifts }) => shifts);
-  const offersChoice =
-    new Set(legendOf(general.filter(({ times }) => times.every((time) => time.durationMin))).values()).size >
-    1;
+  const spans = general.filter(({ times }) => times.every((time) => time.durationMin));
+  const offersChoice = new Set(legendOf(spans).values()).size > 1;
+  const interleaves = sources.some(({ row }) => within(row, general[0]?.row ?? 0, general.at(-1)?.row ?? 0));
+  // A block of several shifts says nothing about which one is this person's.
+  const lenders = offersChoice && !interleaves ? [] : general;
   const firstUntimed = sources.find((entry) => !isTimed(entry));
   const durations = statedDurations(entries);
 
@@ -72,11 +74,7 @@ export function timingOf(entries: Entry[], sources: Entry[]): (entry: Entry, dat
     );
     const shiftTime = ofShift(entry.shifts) ?? (byWeekday ? undefined : ofShift(assigned));
     if (shiftTime) return { times: [shiftTime] };
-    const interleaves = sources.some(({ row }) =>
-      within(row, general[0]?.row ?? 0, general.at(-1)?.row ?? 0),
-    );
-    const nearby =
-      offersChoice && !interleaves ? undefined : providerFor(entry, firstUntimed ?? entry, general);
+    const nearby = providerFor(entry, firstUntimed ?? entry, lenders);
     const repeats = mentions(entry.tokens, 'sameTime', 'moved', 'insteadOf');
     const above = repeats ? sources.findLast((each) => isTimed(each) && each.row <= entry.row) : undefined;
     return byWeekday ?? nearby ?? above;

@@ -4,6 +4,7 @@ import {
   mentions,
   numberOf,
   stating,
+  tagged,
   weekdaysIn,
   type MaybeToken,
   type Token,
@@ -138,6 +139,8 @@ const dateThenWeekday = rule('date comma|dash|slash|open weekdays', ({ date, wee
   return printed && isOwn && stating({ ...printed, weekday: weekdaysIn(weekdays)[0] });
 });
 
+const negatedDate = rule('not date', ({ date }) => [tagged('except'), date]);
+
 export const DAY_STEPS: Step[] = [
   tickedDays,
   markedDay,
@@ -151,4 +154,5 @@ export const DAY_STEPS: Step[] = [
   yearAfterList,
   dateRange,
   dateThenWeekday,
+  negatedDate,
 ];

@@ -14,7 +14,7 @@ const HAN_QUANTITY = new RegExp(
   'g',
 );
 const EMPTY_CELL = /\|(?: ?- ?(?=\||$)| +(?=\|))/g;
-const DIGIT_LOOKALIKES = /\b[\dOoIl]{1,4}(?:[:/.][\dOoIl]{1,4}){1,2}\b/g;
+const DIGIT_LOOKALIKES = /(?<![\wÀ-ỹ])[\dOoIl]{1,4}(?:[:/.][\dOoIl]{1,4}){1,2}\b/g;
 
 const VARIANTS: [RegExp, string][] = [
   [THAI_VOWEL_MARKS, ''],

@@ -93,5 +93,6 @@ export const de: WordList = {
     makeUp: 'ersatz|ersatztermin',
     former: 'bisher|bisherige',
     countOf: 'anzahl',
+    not: 'nicht',
   },
 };

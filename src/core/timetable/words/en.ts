@@ -116,5 +116,6 @@ export const en: WordList = {
     makeUp: 'make-up|makeup|replacement',
     former: 'currently|previously|previous|old schedule',
     countOf: 'number|total',
+    not: 'not',
   },
 };

@@ -93,5 +93,6 @@ export const fr: WordList = {
     makeUp: 'rattrapage',
     former: 'ancien|anciens|auparavant',
     countOf: 'nombre',
+    not: 'pas',
   },
 };

@@ -77,5 +77,6 @@ export const id: WordList = {
     makeUp: 'pengganti',
     former: 'jadwal lama',
     countOf: 'jumlah',
+    not: 'bukan',
   },
 };

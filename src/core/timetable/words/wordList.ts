@@ -16,7 +16,7 @@ export const CUES = [
   // Subject.
   ...(['dialysis', 'hemo', 'peritoneal'] as const),
   // Changes: the old date comes first with "moved", and right after "insteadOf".
-  ...(['except', 'cancelled', 'moved', 'makeUp', 'insteadOf'] as const),
+  ...(['not', 'except', 'cancelled', 'moved', 'makeUp', 'insteadOf'] as const),
   // Not sessions: a stamp labels one date (born, issued), "early" one time, and "other" the rest of a sentence.
   ...(['stamp', 'stampAfter', 'early', 'other', 'former'] as const),
   // The number after a place (bed 12) is no day or hour.
