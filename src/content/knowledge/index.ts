@@ -1,5 +1,6 @@
 import type { Language } from '../../core/languages';
 import en from './en.jsonc';
+import vi from './vi.jsonc';
 
 /** The asset that holds the `Knowledge` of each language. */
 export const KNOWLEDGE: Record<Language, number> = {
@@ -13,6 +14,6 @@ export const KNOWLEDGE: Record<Language, number> = {
   ko: en,
   pt: en,
   th: en,
-  vi: en,
+  vi,
   zh: en,
 };
