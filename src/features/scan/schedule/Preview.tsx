@@ -20,6 +20,7 @@ import {
   LeaveGuard,
   Loaded,
   Page,
+  Text,
   typedResolver,
   useNotices,
 } from '../../../design';
@@ -102,6 +103,9 @@ export function Preview({ photo, reading, questions, onRescan }: Props): ReactNo
     >
       <Card>
         <PhotoView photo={photo} />
+        <Text size="caption" color="muted">
+          {t('scan.schedule.compare')}
+        </Text>
       </Card>
       <QuestionsCard form={form} questions={questions} />
       {truncated && <Banner tone="caution" icon={TriangleAlert} body={t('scan.schedule.truncated')} />}
