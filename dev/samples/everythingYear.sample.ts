@@ -1,0 +1,3 @@
+import { dosesAndExchanges } from './dosesAndExchanges';
+
+export default dosesAndExchanges('Doses and exchanges, one year', 375);
