@@ -53,7 +53,7 @@ export function Composer({ asker, onSend }: Props): ReactNode {
           value={draft}
           onChangeText={setDraft}
           maxLength={MAX_QUESTION_LENGTH}
-          enterKeyHint="send"
+          returnKeyType="send"
           onSubmitEditing={send}
         />
       </Column>

@@ -18,7 +18,7 @@ export function SearchBox({ query, onChange }: { query: string; onChange(query: 
       onChangeText={onChange}
       maxLength={MAX_QUERY_LENGTH}
       autoCorrect={false}
-      enterKeyHint="search"
+      returnKeyType="search"
     >
       {query ? (
         <IconButton kind="plain" icon={X} label={t('library.clearSearch')} onPress={() => onChange('')} />

@@ -1,9 +1,9 @@
 import type { Match } from '../../../core/assistant';
 import type { Period } from '../../../core/reports';
 import { dateAt, lastDays, monthOf, timeAt, type Instant, type Moment } from '../../../core/time';
-import type { Db } from '../../../db/database';
 import { escapeMarkdown } from '../../../design/markdown/escape';
 import type { Wording } from '../../../i18n';
+import type { Runtime } from '../../../runtime';
 import type { NextStep } from '../nextSteps';
 
 /** What was asked, when, and in which language. */
@@ -25,7 +25,7 @@ export interface RecordAnswer {
   step: NextStep;
 }
 
-export type Answerer = (db: Db, asked: Asked) => Promise<RecordAnswer>;
+export type Answerer = (runtime: Runtime, asked: Asked) => Promise<RecordAnswer>;
 
 export function markdownOf({ covers, findings }: RecordAnswer): string {
   const blocks = findings.flatMap(({ headline, lines = [] }) => [

@@ -68,9 +68,9 @@ function fromReport(
   measures: Measure[],
   nothing: 'noSessions' | 'noPressure' | 'noFluid' | 'noWellness',
 ): Answerer {
-  return async (db, asked) => {
+  return async (runtime, asked) => {
     const period = asked.period ?? USUAL_PERIOD;
-    const report = await loadReport(db, asked.moment, period);
+    const report = await runtime.read((db) => loadReport(db, asked.moment, period));
     const covers = periodText(period, asked);
     const findings = measures.flatMap((measure) => measure(report, asked.wording));
     if (findings.length > 0) return { covers, findings, step: 'reports' };
@@ -88,12 +88,12 @@ export const answerFluid = fromReport([fluid], 'noFluid');
 export const answerWellness = fromReport([wellness], 'noWellness');
 const answerSummary = fromReport([completion, pressure, fluid, wellness], 'noSessions');
 
-export const answerMonthlySummary: Answerer = (db, asked) =>
-  answerSummary(db, { ...asked, period: asked.period ?? { month: monthOf(asked.moment.today) } });
+export const answerMonthlySummary: Answerer = (runtime, asked) =>
+  answerSummary(runtime, { ...asked, period: asked.period ?? { month: monthOf(asked.moment.today) } });
 
-export const answerNextSession: Answerer = async (db, asked) => {
+export const answerNextSession: Answerer = async (runtime, asked) => {
   const { t } = asked.wording;
-  const session = await nextSession(db, asked.moment.now);
+  const session = await runtime.read((db) => nextSession(db, asked.moment.now));
   if (!session) return { findings: [{ headline: t('answer.noNextSession') }], step: 'addSession' };
   const headline = t('answer.nextSession', { when: datedText(session.scheduledStart, asked) });
   const line = t('common.pair', {

@@ -1,5 +1,6 @@
 import { answerOf, isRecordEntry, type Knowledge, type RecordEntryId } from '../../../core/assistant';
 import { ENTRIES } from '../../../core/assistant/entries';
+import { momentAt } from '../../../core/time';
 import type { Runtime } from '../../../runtime';
 import type { NextStep } from '../nextSteps';
 import { markdownOf, type Answerer, type Asked } from './answer';
@@ -53,6 +54,8 @@ export async function answerQuestion(
     const text = answerOf(knowledge, entry, wording.format.number);
     return { text, step: ENTRIES[entry].mode === 'hrt' ? 'library' : null };
   }
-  const answer = await runtime.read((db, moment) => ANSWERERS[entry](db, { ...question, moment, wording }));
+  const { clock } = runtime.services;
+  const moment = momentAt(clock.now(), clock.zone());
+  const answer = await ANSWERERS[entry](runtime, { ...question, moment, wording });
   return { text: markdownOf(answer), step: answer.step };
 }

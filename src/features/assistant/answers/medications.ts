@@ -15,16 +15,20 @@ import { dosesLeft } from '../../../core/medications/stock';
 import { rangeOf } from '../../../core/reports/period';
 import { timeAt, type DateRange } from '../../../core/time';
 import { loadCourses } from '../../../db/courses';
-import type { Db } from '../../../db/database';
 import { countDoses } from '../../../db/doses';
-import { currentMedications } from '../../../db/medications';
 import { amountText, doseLine, medicationTitle, scheduleText } from '../../../i18n';
+import { RECORDS, type Runtime } from '../../../runtime/runtime';
 import { datedText, periodText, type Answerer, type Asked, type Finding, type RecordAnswer } from './answer';
+
+/** Shares the screens' query, so the database is read only if something has changed since. */
+function currentCourses({ queries, read }: Runtime): Promise<Course[]> {
+  return queries.fetchQuery({ queryKey: [RECORDS, 'courses'], queryFn: () => read(loadCourses) });
+}
 
 /** Answers about the medications that the question names, or about all of them. */
 function aboutCourses(answer: (courses: Course[], asked: Asked) => RecordAnswer): Answerer {
-  return async (db, asked) => {
-    const all = await loadCourses(db, asked.moment);
+  return async (runtime, asked) => {
+    const all = await currentCourses(runtime);
     if (all.length === 0)
       return { findings: [{ headline: asked.wording.t('answer.noMedications') }], step: 'addMedication' };
     const named = all.filter(({ medication }) => asked.medicationIds.includes(medication.id));
@@ -159,9 +163,14 @@ export const answerMedicationList = aboutCourses((courses, { moment, wording }) 
   step: 'medications',
 }));
 
-async function adherenceFinding(db: Db, dates: DateRange, asked: Asked, only?: Medication): Promise<Finding> {
+async function adherenceFinding(
+  runtime: Runtime,
+  dates: DateRange,
+  asked: Asked,
+  only?: Medication,
+): Promise<Finding> {
   const { t, format } = asked.wording;
-  const adherence = adherenceOf(await countDoses(db, dates, only?.id));
+  const adherence = adherenceOf(await runtime.read((db) => countDoses(db, dates, only?.id)));
   const name = only ? medicationTitle(only, asked.wording) : null;
   if (adherence.percent === null) return { headline: sideBySide([name, t('answer.noLogs')], asked) };
   return {
@@ -175,14 +184,14 @@ async function adherenceFinding(db: Db, dates: DateRange, asked: Asked, only?: M
   };
 }
 
-export const answerAdherence: Answerer = async (db, asked) => {
+export const answerAdherence: Answerer = async (runtime, asked) => {
   const period = asked.period ?? { days: ADHERENCE_DAYS };
   const dates = rangeOf(period, asked.moment.today);
-  const all = await currentMedications(db);
+  const all = (await currentCourses(runtime)).map(({ medication }) => medication);
   const named = all.filter(({ id }) => asked.medicationIds.includes(id));
   const findings: Finding[] = [];
-  for (const medication of named) findings.push(await adherenceFinding(db, dates, asked, medication));
-  if (named.length === 0) findings.push(await adherenceFinding(db, dates, asked));
+  for (const medication of named) findings.push(await adherenceFinding(runtime, dates, asked, medication));
+  if (named.length === 0) findings.push(await adherenceFinding(runtime, dates, asked));
   const firstStep = all.length > 0 ? 'today' : 'addMedication';
   return {
     covers: periodText(period, asked),
