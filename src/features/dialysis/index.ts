@@ -3,3 +3,4 @@ export { EditSessionScreen, NewSessionScreen } from './editor/screens';
 export { SessionList } from './list/SessionList';
 export { RemindedSession } from './RemindedSession';
 export { TodaySessions } from './today/TodaySessions';
+export { openSession } from './openSession';

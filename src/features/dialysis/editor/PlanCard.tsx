@@ -1,6 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { USUAL_DURATION_MIN } from '../../../core/dialysis/plan';
 import { SESSION_TYPES, type SessionType } from '../../../core/dialysis/session';
 import { sortBy } from '../../../core/lists';
@@ -76,7 +77,9 @@ export function PlanCard({ form, isNew }: { form: SessionForm; isNew: boolean })
       />
       <FormDate control={control} name="date" label={t('dialysis.field.date')} today={today} />
       <Row wrap align="start">
-        <FormTime half control={control} name="time" label={t('dialysis.field.time')} />
+        <View style={styles.time}>
+          <FormTime control={control} name="time" label={t('dialysis.field.time')} />
+        </View>
         <FormNumber
           half
           whole
@@ -94,3 +97,6 @@ export function PlanCard({ form, isNew }: { form: SessionForm; isNew: boolean })
     </Card>
   );
 }
+
+// Wider than half a small phone, which would cut off "10:00 PM" beside the picker's button.
+const styles = StyleSheet.create({ time: { flexGrow: 1, flexShrink: 1, flexBasis: 150 } });

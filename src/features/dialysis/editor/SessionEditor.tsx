@@ -56,10 +56,10 @@ export function SessionEditor({ saved, draft, lastFillMl }: Opening): ReactNode 
       return notices.fail(t('common.checkFields'));
     }
     Keyboard.dismiss();
-    if (result.kind !== 'saved') return;
-    const { count, pressures } = result;
+    if (result.kind !== 'saved' || result.pressures.length > 0) return;
+    const { count } = result;
     notices.confirm(count > 1 ? t('dialysis.savedMany', { count }) : t('dialysis.saved'));
-    setFinished(pressures.length === 0);
+    setFinished(true);
   }
 
   const save = (answers?: SaveAnswers): Promise<unknown> =>

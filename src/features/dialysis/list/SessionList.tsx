@@ -46,7 +46,7 @@ export function SessionList(): ReactNode {
 
   if (!pages || rows.every(({ kind }) => kind === 'fold')) {
     return (
-      <ScrollView contentContainerStyle={styles.row}>
+      <ScrollView contentContainerStyle={styles.empty}>
         <Loaded query={query}>
           {() => (
             <EmptyNotice
@@ -120,6 +120,7 @@ export function SessionList(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: space.lg },
+  empty: { padding: space.md },
+  list: { paddingTop: 6, paddingBottom: space.lg },
   row: { paddingHorizontal: space.md, paddingVertical: 6 },
 });

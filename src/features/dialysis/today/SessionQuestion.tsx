@@ -1,5 +1,4 @@
 import { useFocusEffect } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useCallback, useState, type ReactNode } from 'react';
 import type { Session, SessionStatus } from '../../../core/dialysis/session';
@@ -43,9 +42,7 @@ export function SessionQuestion({ waiting }: { waiting: Session[] }): ReactNode 
         subtitle={sessionText(session, moment, wording)}
       />
       <Row wrap>
-        {!isAnswered && (
-          <Button grow compact icon={Check} label={t('common.done')} onPress={() => answer('completed')} />
-        )}
+        {!isAnswered && <Button grow compact label={t('common.done')} onPress={() => answer('completed')} />}
         <Button
           grow
           compact
@@ -54,13 +51,14 @@ export function SessionQuestion({ waiting }: { waiting: Session[] }): ReactNode 
           onPress={() => openSession(session.id)}
         />
         <Button
+          grow
           compact
           kind="tinted"
           label={t(isAnswered ? 'common.undo' : 'dialysis.status.missed')}
           onPress={() => answer(isAnswered ? 'planned' : 'missed')}
         />
         {isAnswered && waiting.some(({ id }) => id !== session.id) && (
-          <Button compact label={t('common.continue')} onPress={() => setAnswered(null)} />
+          <Button grow compact label={t('common.continue')} onPress={() => setAnswered(null)} />
         )}
       </Row>
       <Divider />

@@ -78,6 +78,6 @@ export function TodaySessions({ open, ending }: SessionsToday): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingVertical: 12 },
-  next: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, gap: 12 },
+  next: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, flexBasis: 136, gap: 12 },
   words: { flexShrink: 1 },
 });
