@@ -70,6 +70,8 @@ test('Replace says what it would remove, and Merge keeps it', async ({ app, page
 
   await chooseFile(page, 'Import backup', file);
   await app.tap(/^Replace/);
+  await expect(app.button('Remove and replace')).toBeDisabled();
+  await page.getByRole('checkbox').click();
   await app.tap('Remove and replace');
   await expect(app.sheet()).toBeHidden();
   await expect(app.button('Mode, HRT')).toBeVisible();

@@ -8,6 +8,7 @@ import { MAX_QUANTITY } from '../medications/stock';
 import { APPEARANCES, MODES } from '../settings';
 import { DAY, SUPPORTED_DATES } from '../time';
 import { between, clockTime, localDate, problem } from '../validation';
+import { BACKUP_VERSION } from './backup';
 
 export type Fields = Record<string, unknown>;
 
@@ -28,7 +29,14 @@ function isInstant(text: string): boolean {
   return at >= EARLIEST && at <= LATEST && ISO_INSTANT.test(text);
 }
 
-const instant = z.string().refine(isInstant, problem('backup.fault.instant')).transform(Date.parse);
+/** Other programs write a space for the "T", or an offset with no colon. */
+const strictIso = (text: string): string => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+
+const instant = z
+  .string()
+  .overwrite(strictIso)
+  .refine(isInstant, problem('backup.fault.instant'))
+  .transform(Date.parse);
 const id = z.string().regex(/^[!-~]{1,200}$/);
 
 /** An optional field may be absent or null. */
@@ -123,6 +131,7 @@ export const fileDeletedSession = z.object({ id, deletedAt: instant });
 const list = z.array(z.unknown());
 
 export const fileOutline = z.object({
+  version: z.literal(BACKUP_VERSION),
   exportedAt: instant,
   profile: z.object({
     mode: z.enum(MODES),

@@ -41,8 +41,7 @@ function ofThisVersion(file: unknown): Fields {
   const { version } = file;
   if (typeof version === 'number' && version > BACKUP_VERSION)
     throw new BackupRefused({ cause: 'newer', version });
-  if (version !== BACKUP_VERSION || !('medications' in file || 'doseEvents' in file))
-    throw new BackupRefused({ cause: 'foreign' });
+  if (!('medications' in file || 'doseEvents' in file)) throw new BackupRefused({ cause: 'foreign' });
   return file;
 }
 
@@ -74,7 +73,7 @@ export async function readBackup(
   const file = ofThisVersion(parseJson(text));
   const outline = fileOutline.safeParse(file);
   if (!outline.success) throw refusalOf(file, outline.error);
-  const { exportedAt, profile, ...lists } = outline.data;
+  const { version, exportedAt, profile, ...lists } = outline.data;
   const total = Object.values(lists).reduce((count, items) => count + (items?.length ?? 0), 0);
   let done = 0;
 

@@ -4,7 +4,7 @@ import Replace from 'lucide-react-native/icons/replace';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { tallyOf } from '../../core/backup/backup';
-import { Banner, Button, CardHeading, Column, Divider, LinkRow, Text } from '../../design';
+import { Banner, Button, CardHeading, Checkbox, Column, Divider, LinkRow, Text } from '../../design';
 import { useWording, whenText } from '../../i18n';
 import { useMoment } from '../../runtime';
 import type { ImportWay } from './actions';
@@ -21,6 +21,7 @@ export function ImportChoice({ offer: { fileName, backup, onPhone }, onChoose }:
   const { t } = wording;
   const when = whenText(backup.exportedAt, useMoment(), wording);
   const [confirming, setConfirming] = useState(false);
+  const [sure, setSure] = useState(false);
   const hasRecords = onPhone.medications + onPhone.doseEvents + onPhone.sessions > 0;
 
   return (
@@ -42,8 +43,14 @@ export function ImportChoice({ offer: { fileName, backup, onPhone }, onChoose }:
               body={t('backup.newerLost', { count: onPhone.newer })}
             />
           )}
+          <Checkbox label={t('erase.sure')} value={sure} onChange={setSure} />
           <Column>
-            <Button kind="danger" label={t('backup.replaceConfirm')} onPress={() => onChoose('replace')} />
+            <Button
+              kind="danger"
+              label={t('backup.replaceConfirm')}
+              disabled={!sure}
+              onPress={() => onChoose('replace')}
+            />
             <Button kind="tinted" label={t('common.back')} onPress={() => setConfirming(false)} />
           </Column>
         </>

@@ -71,9 +71,10 @@ function faultText({ fault, value }: BadField, wording: Wording): string {
   const { t } = wording;
   if (typeof fault === 'string') return t(`backup.fault.${fault}`);
   if (fault.code === 'custom') {
-    return fault.params?.key === 'problems.range'
-      ? t('backup.fault.range', { min: fault.params.values.min, max: fault.params.values.max })
-      : problemText(fault, wording);
+    const { key, values } = fault.params ?? {};
+    if (key === 'problems.range') return t('backup.fault.range', { min: values.min, max: values.max });
+    if (key === 'problems.noSuchDate') return t('backup.fault.date', { example: '2027-01-31' });
+    return problemText(fault, wording);
   }
   const missing = value === undefined || value === null || fault.code === 'too_small';
   return t(missing ? 'backup.fault.missing' : 'backup.fault.unknownValue');

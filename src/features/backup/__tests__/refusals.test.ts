@@ -61,6 +61,7 @@ test.each([
     'Session 1 · Jan 2, 2027\nBlood pressure (bpPreSys): 300',
     /from 60 to 260/,
   ],
+  [{ ...plainFile(), version: '1' }, 'version: "1"', /not a value/],
   [{ ...plainFile(), sessions: undefined }, 'sessions', /missing/],
   [
     { ...plainFile(), exportedAt: '9999-01-01T00:00:00Z' },
@@ -90,6 +91,7 @@ const eachObject = (change) => (saved) =>
 test.each([
   ['a byte-order mark', (saved) => `\uFEFF${saved}`],
   ['CRLF', (saved) => saved.replaceAll('\n', '\r\n')],
+  ['another spelling of instants', (saved) => saved.replace(/T([\d:.]+)Z/g, ' $1+0000')],
   ['other spacing', (saved) => JSON.stringify(JSON.parse(saved), null, '\t')],
   ['another key order', eachObject((fields) => Object.fromEntries(Object.entries(fields).reverse()))],
   ['unknown fields', eachObject((fields) => ({ ...fields, colour: ['blue'] }))],
