@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useRef, type ReactNode } from 'react';
+import { useDeferredValue, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Article } from '../../core/library';
@@ -52,6 +52,8 @@ function ArticlePage({ article }: { article: Article }): ReactNode {
   const { t } = useWording();
   const still = useReducedMotion();
   const scroll = useRef<ScrollView>(null);
+  // The sections below the first screenful are drawn just after it.
+  const sections = SECTIONS.slice(0, useDeferredValue<number>(SECTIONS.length, 2));
   const tops = useRef(new Map<string, number>());
   return (
     <Page
@@ -69,7 +71,7 @@ function ArticlePage({ article }: { article: Article }): ReactNode {
       <Contents
         onJump={(name) => scroll.current?.scrollTo({ y: tops.current.get(name), animated: !still })}
       />
-      {SECTIONS.map(({ name, icon, Body }) => (
+      {sections.map(({ name, icon, Body }) => (
         <Card
           key={name}
           onLayout={({ nativeEvent }) => tops.current.set(name, nativeEvent.layout.y - space.sm)}
