@@ -4,6 +4,6 @@ import { useCourses, useMoment } from '../../runtime';
 
 export function useLowStock(): Medication[] {
   const { today } = useMoment();
-  const courses = useCourses().data ?? [];
+  const { data: courses = [] } = useCourses();
   return courses.map(({ medication }) => medication).filter((medication) => needsRefill(medication, today));
 }

@@ -15,7 +15,7 @@ function matcherOf(knowledge: Knowledge): Matcher {
 /** The index is built once the chat has appeared, so that neither opening nor asking waits for it. */
 export function useMatcher(knowledge: Knowledge): (text: string) => Match {
   const { settings, moment } = useRuntime();
-  const courses = useCourses().data ?? [];
+  const { data: courses = [] } = useCourses();
 
   useEffect(() => {
     const timer = setTimeout(() => matcherOf(knowledge), AFTER_OPENING_MS);

@@ -38,13 +38,13 @@ export function markdownOf({ covers, findings }: RecordAnswer): string {
 export function periodText(period: Period, { moment: { today }, wording: { t, format } }: Asked): string {
   if ('month' in period) {
     const month = format.month(period.month);
-    return period.month === monthOf(today) ? t('answer.monthSoFar', { month }) : month;
+    return period.month === monthOf(today) ? t('reports.monthSoFar', { month }) : month;
   }
   const { from, to } = lastDays(today, period.days);
   const style = period.days < 365 ? 'short' : 'medium';
   return t('common.pair', {
     first: t('common.lastDays', { count: period.days }),
-    second: t('answer.dates', { from: format.date(from, style), to: format.date(to, style) }),
+    second: t('reports.dates', { from: format.date(from, style), to: format.date(to, style) }),
   });
 }
 

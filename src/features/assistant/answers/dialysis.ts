@@ -37,7 +37,7 @@ const pressure: Measure = ({ pressure: { before, after } }, { t, format }) => {
 
 const fluid: Measure = (report, { t, format }) => {
   const amount = (ml: number): string =>
-    t(ml <= -0.5 ? 'answer.retained' : 'strength.mL', { value: format.number(Math.abs(ml), 0) });
+    t(ml < 0 ? 'dialysis.retained' : 'dialysis.ml', { value: format.number(Math.abs(ml), 0) });
   return SESSION_TYPES.flatMap((type) => {
     const stats = report[type].fluid;
     if (!stats) return [];
