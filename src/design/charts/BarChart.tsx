@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import type { DateRange, LocalDate } from '../../core/time';
 import { useWording } from '../../i18n';
+import { middayOf } from './axes';
 import { Chart } from './Chart';
-import { datePlot, middayOf } from './datePlot';
+import { datePlot } from './datePlot';
 
 interface Props {
   label: string;

@@ -1,17 +1,19 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useWording } from '../../i18n';
-import { Button, IconButton } from '../components/Button';
-import { Column, Direction, Row } from '../components/Layout';
+import { IconButton } from '../components/Button';
+import { Column, Direction } from '../components/Layout';
 import { Text } from '../components/Text';
 import { themed } from '../theme';
 import { space } from '../tokens';
+import { ValueLink, type ValueLinkProps } from './ValueLink';
 
 export interface Reading {
   title: string;
   lines: string[];
-  actions?: { label: string; spoken?: string; onPress(): unknown }[];
+  links?: ValueLinkProps[];
 }
 
 interface Props {
@@ -22,11 +24,11 @@ interface Props {
 }
 
 /** The values at a chosen point. Its arrows follow the chart, which runs left to right. */
-export function Readout({ reading: { title, lines, actions }, isFirst, isLast, onStep }: Props): ReactNode {
+export function Readout({ reading: { title, lines, links }, isFirst, isLast, onStep }: Props): ReactNode {
   const { t } = useWording();
   const styles = useStyles();
   return (
-    <Column style={styles.panel}>
+    <Column gap="none" style={styles.panel}>
       <Direction ltr style={styles.row}>
         <IconButton
           kind="plain"
@@ -53,19 +55,18 @@ export function Readout({ reading: { title, lines, actions }, isFirst, isLast, o
           onPress={() => onStep(1)}
         />
       </Direction>
-      {actions && (
-        <Row wrap>
-          {actions.map((action, index) => (
-            <Button key={index} compact grow {...action} />
-          ))}
-        </Row>
-      )}
+      {links?.map((link, index) => (
+        <View key={index} style={styles.link}>
+          <ValueLink {...link} />
+        </View>
+      ))}
     </Column>
   );
 }
 
 const useStyles = themed((colors) => ({
-  panel: { borderRadius: 22, padding: space.sm, backgroundColor: colors.mutedTint },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  panel: { borderRadius: 18, backgroundColor: colors.accentTint },
+  link: { paddingHorizontal: 14, borderTopWidth: 1, borderTopColor: colors.card },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm },
   values: { flex: 1 },
 }));

@@ -1,7 +1,10 @@
+export { middayOf } from './axes';
 export { BarChart } from './BarChart';
 export { calendarStrip, type DayMarks } from './calendarStrip';
 export { Chart, type ChartProps, type Stop } from './Chart';
-export { datePlot, middayOf } from './datePlot';
+export { datePlot } from './datePlot';
+export type { Graph } from './drawing';
 export { Gauge, type GaugeProps } from './Gauge';
 export type { Point, Series } from './series';
 export { svgMarkup } from './svgMarkup';
+export { ValueLink } from './ValueLink';

@@ -16,6 +16,8 @@ export interface Series {
   ink: Ink;
   /** Its name in the legend. */
   label?: string;
+  /** Series that name the same lane share a titled band with its own value axis. */
+  lane?: string;
   /** Outlined marks, which tell two series apart without colour. */
   hollow?: boolean;
   /** A fading fill under a line. */
@@ -39,7 +41,7 @@ function marks({ ink, hollow }: Series, paths: string[], strokeWidth: number): S
 }
 
 function dotShapes(series: Series, { spots, room }: Placing): Shape[] {
-  const radius = clamp(room / 3, 1.3, 4) * (series.hollow ? 0.85 : 1);
+  const radius = clamp(room / 3, series.kind === 'dots' ? 2.2 : 1.5, 4) * (series.hollow ? 0.85 : 1);
   const circles = spots.map((spot) => circlePath(spot, radius));
   return [marks(series, circles, radius / 1.8)];
 }
@@ -47,7 +49,7 @@ function dotShapes(series: Series, { spots, room }: Placing): Shape[] {
 function barShapes(series: Series, { spots, baseline, room }: Placing): Shape[] {
   const width = clamp(room * 0.7, 1.5, 22);
   const bars = spots.map((spot) => barPath(spot, baseline, width));
-  return [marks(series, bars, clamp(width / 5, 0.6, 1.5))];
+  return [marks(series, bars, clamp(width / 5, 0.8, 1.5))];
 }
 
 function lineShapes(series: Series, placing: Placing): Shape[] {

@@ -65,7 +65,8 @@ function valueText(key: HeadlineKey, headline: Headline | null, wording: Wording
 function changeText(key: HeadlineKey, { value, dia }: Headline, { t, format, rtl }: Wording): string {
   if (value === 0 && !dia) return t('reports.noChange');
   const signed = format.signed(value, key === 'wellness' ? 1 : 0);
-  if (dia === undefined) return key === 'completion' ? t('reports.points', { value: signed }) : signed;
+  if (dia === undefined)
+    return key === 'completion' ? t('reports.points', { value: signed, count: Math.abs(value) }) : signed;
   const both = `${signed}/${format.signed(dia)}`;
   return rtl ? `\u2066${both}\u2069` : both;
 }

@@ -1,5 +1,6 @@
 import type { Figures } from '../../core/reports';
 import type { Wording } from '../../i18n';
+import type { SectionKey } from './sections';
 import { fluidText, meanPressureText } from './words';
 
 function pressureSentence({ pressure }: Figures, wording: Wording): string | null {
@@ -11,25 +12,30 @@ function pressureSentence({ pressure }: Figures, wording: Wording): string | nul
   return after && t('reports.summary.after', { value: after });
 }
 
-/** The period in a few plain sentences. */
-export function summaryOf(figures: Figures, wording: Wording): string {
+/** The period in plain words: a sentence for each topic that has a figure. */
+export function summaryOf(figures: Figures, wording: Wording): { section: SectionKey; text: string }[] {
   const { t } = wording;
   const { completed, missed, rate } = figures.completion;
   const { fluid } = figures.hemo;
   const daily = figures.peritoneal.fluidPerDay;
   const { trend } = figures.wellness;
-  return [
-    rate === null
-      ? t('reports.summary.nothingDue')
-      : t('reports.summary.completion', { completed, count: completed + missed }),
-    pressureSentence(figures, wording),
-    fluid && t('reports.summary.hemo', { amount: fluidText(fluid.mean, wording) }),
-    daily &&
-      t(daily.mean < 0 ? 'reports.summary.retained' : 'reports.summary.peritoneal', {
-        amount: fluidText(Math.abs(daily.mean), wording),
-      }),
-    trend && t(`reports.summary.${trend}`),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const sentences: [SectionKey, string | null][] = [
+    [
+      'completion',
+      rate === null
+        ? t('reports.summary.nothingDue')
+        : t('reports.summary.completion', { completed, count: completed + missed }),
+    ],
+    ['pressure', pressureSentence(figures, wording)],
+    ['hemo', fluid && t('reports.summary.hemo', { amount: fluidText(fluid.mean, wording) })],
+    [
+      'peritoneal',
+      daily &&
+        t(daily.mean < 0 ? 'reports.summary.retained' : 'reports.summary.peritoneal', {
+          amount: fluidText(Math.abs(daily.mean), wording),
+        }),
+    ],
+    ['wellness', trend && t(`reports.summary.${trend}`)],
+  ];
+  return sentences.flatMap(([section, text]) => (text ? { section, text } : []));
 }

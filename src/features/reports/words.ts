@@ -1,5 +1,5 @@
 import type { SessionType } from '../../core/dialysis/session';
-import type { Pressure, PressureStats, Report, Stats } from '../../core/reports';
+import type { Entry, Pressure, PressureStats, Report, Stats } from '../../core/reports';
 import { addMonths } from '../../core/time';
 import type { Wording } from '../../i18n';
 
@@ -18,6 +18,10 @@ export function comparedText({ period }: Report, { t, format }: Wording): string
   return 'days' in period
     ? t('reports.comparedDays', { count: period.days })
     : t('reports.comparedMonth', { month: format.month(addMonths(period.month, -1)) });
+}
+
+export function startText({ date, time }: Entry, { t, format }: Wording): string {
+  return t('common.dayAndTime', { day: format.date(date, 'weekday'), time: format.time(time) });
 }
 
 export function pressureText({ sys, dia }: Pressure, { format }: Wording): string {
@@ -44,7 +48,8 @@ export function numberText(value: number, digits: number, { format }: Wording): 
 
 export function rangeText(stats: Stats, digits: number, wording: Wording): string {
   const min = numberText(stats.min, digits, wording);
-  const max = numberText(stats.max, digits, wording);
+  const max =
+    stats.min < 0 ? wording.format.signed(stats.max, digits) : numberText(stats.max, digits, wording);
   return min === max ? min : wording.t('reports.range', { min, max });
 }
 

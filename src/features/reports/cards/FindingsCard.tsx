@@ -1,48 +1,16 @@
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Entry, Finding, FindingKind } from '../../../core/reports';
-import {
-  Badge,
-  Button,
-  Card,
-  CardHeading,
-  Column,
-  Divider,
-  Row,
-  space,
-  Tap,
-  Text,
-  useArrows,
-  useColors,
-} from '../../../design';
+import type { Finding } from '../../../core/reports';
+import { Badge, Button, Card, CardHeading, Column, Divider, Row, Text } from '../../../design';
+import { ValueLink } from '../../../design/charts';
 import { useWording } from '../../../i18n';
 import { findingFact, findingTitle } from '../findings';
 import { openSession } from '../openSession';
+import { startText } from '../words';
 
 const AT_FIRST = 3;
 const AT_A_TIME = 20;
-
-function FindingRow({ kind, entry }: { kind: FindingKind; entry: Entry }): ReactNode {
-  const wording = useWording();
-  const { Forward } = useArrows();
-  const colors = useColors();
-  const date = wording.format.date(entry.date, 'weekday');
-  const fact = findingFact(kind, entry, wording);
-  return (
-    <Tap label={wording.format.list([date, fact])} onPress={() => openSession(entry.id)} style={styles.row}>
-      <Row fill spread wrap gap="xs">
-        <Text size="caption" color="muted">
-          {date}
-        </Text>
-        <Text size="caption" weight="bold">
-          {fact}
-        </Text>
-      </Row>
-      <Forward size={18} color={colors.muted} />
-    </Tap>
-  );
-}
 
 function FindingGroup({ finding: { kind, entries } }: { finding: Finding }): ReactNode {
   const wording = useWording();
@@ -59,7 +27,12 @@ function FindingGroup({ finding: { kind, entries } }: { finding: Finding }): Rea
         </Column>
       </Row>
       {entries.slice(0, shown).map((entry) => (
-        <FindingRow key={entry.id} kind={kind} entry={entry} />
+        <ValueLink
+          key={entry.id}
+          label={startText(entry, wording)}
+          value={findingFact(kind, entry, wording)}
+          onPress={() => openSession(entry.id)}
+        />
       ))}
       {entries.length > shown && (
         <Button
@@ -93,7 +66,4 @@ export function FindingsCard({ findings }: { findings: readonly Finding[] }): Re
   );
 }
 
-const styles = StyleSheet.create({
-  title: { paddingTop: 12 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-});
+const styles = StyleSheet.create({ title: { paddingTop: 12 } });

@@ -1,20 +1,22 @@
 import { useMutation } from '@tanstack/react-query';
-import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Report } from '../../../core/reports';
 import { loadHandout } from '../../../db/reports';
-import { Button, Card, CardHeading, Text, useNotices } from '../../../design';
+import { Button, Card, Column, Row, Text, useColors, useNotices } from '../../../design';
 import { useWording } from '../../../i18n';
 import { useRuntime } from '../../../runtime';
 import { handoutPage } from '../pdf/handoutPage';
 import { summaryOf } from '../summary';
+import { SECTION_ICONS } from './icons';
 
 export function SummaryCard({ report }: { report: Report }): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const runtime = useRuntime();
   const notices = useNotices();
+  const colors = useColors();
 
   const sharing = useMutation({
     async mutationFn() {
@@ -25,10 +27,25 @@ export function SummaryCard({ report }: { report: Report }): ReactNode {
   });
 
   return (
-    <Card>
-      <CardHeading icon={FileText} title={t('reports.summary.title')} />
-      <Text>{summaryOf(report, wording)}</Text>
+    <Card style={{ backgroundColor: colors.header }}>
+      <Text role="heading" size="heading" color="onHeader">
+        {t('reports.summary.title')}
+      </Text>
+      <Column>
+        {summaryOf(report, wording).map(({ section, text }) => {
+          const Icon = SECTION_ICONS[section];
+          return (
+            <Row key={section} align="start" style={styles.sentence}>
+              <View style={styles.icon}>
+                <Icon size={18} color={colors.onHeader} />
+              </View>
+              <Text color="onHeader">{text}</Text>
+            </Row>
+          );
+        })}
+      </Column>
       <Button
+        kind="tinted"
         icon={Share}
         label={t('reports.share')}
         disabled={sharing.isPending}
@@ -37,3 +54,5 @@ export function SummaryCard({ report }: { report: Report }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ sentence: { gap: 12 }, icon: { paddingTop: 2, opacity: 0.8 } });

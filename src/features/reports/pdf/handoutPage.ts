@@ -13,8 +13,8 @@ import { stylesFor } from './styles';
 
 /** Charts give up height to a second type of dialysis and to a long list of medications. */
 function chartHeightFor({ report, medications }: Handout): number {
-  const most = typesShown(report).length > 1 ? 140 : 175;
-  return Math.max(95, most - 4 * medications.length);
+  const most = typesShown(report).length > 1 ? 135 : 170;
+  return Math.max(85, most - 4 * medications.length);
 }
 
 function header({ report, today }: Handout, wording: Wording): Html {
@@ -38,7 +38,7 @@ function firstPage(handout: Handout, wording: Wording): Html {
     sectionPanel(section, chartHeightFor(handout), wording),
   );
   return html`${header(handout, wording)}
-    <p class="summary">${summaryOf(report, wording)}</p>
+    <p class="summary">${summaryOf(report, wording).map(({ text }) => `${text} `)}</p>
     <div class="tiles">${tilesOf(report, wording).map(tileBox)}</div>
     <small>${comparedText(report, wording)}</small>
     <div class="panels">${panels}${findingsPanel(report.findings, wording)}</div>
@@ -59,7 +59,7 @@ export function handoutPage(handout: Handout, wording: Wording): Printout {
       </head>
       <body>
         ${firstPage(handout, wording)}
-        <div class="records">${sessionTable(report, wording)}${monthTable(months, wording)}</div>
+        <div class="records">${monthTable(months, wording)}${sessionTable(report, wording)}</div>
       </body>
     </html>`;
   return { name: `${name}.pdf`, html: page.markup, paper };

@@ -5,10 +5,12 @@ import { svgMarkup } from '../../../design/charts';
 import { amountText, medicationTitle, scheduleText, type Wording } from '../../../i18n';
 import { findingFact, findingTitle } from '../findings';
 import type { Tile } from '../headlines';
-import type { Measure, Section } from '../sections';
+import type { Measure, Section, SectionKey } from '../sections';
 
 /** Wider than a panel, so that a chart's marks and labels shrink to suit the print. */
 const CHART_WIDTH = 420;
+/** Blood pressure has two lanes, and the calendar beside it has no lines of figures. */
+const EXTRA_HEIGHT: Partial<Record<SectionKey, number>> = { completion: 90, pressure: 60 };
 const FINDINGS_LISTED = 4;
 
 export function panel(title: Content, body: Content): Html {
@@ -41,8 +43,7 @@ export function sectionPanel(section: Section, chartHeight: number, { t }: Wordi
   const heading = html`${title} <small>${subtitle ?? null}</small>`;
   if (chart.stops.length === 0) return panel(heading, t('reports.pdf.noneRecorded'));
   const lines = [...leads, ...measures].map(measureLine);
-  // The calendar has no lines of figures above it, and takes their room.
-  const height = chartHeight + (lines.length === 0 ? 48 : 0);
+  const height = chartHeight + (EXTRA_HEIGHT[section.key] ?? 0);
   const keys = chart.graph.legend.map(({ label, swatch }) => html`<span>${svgMarkup(swatch)}${label}</span>`);
   return panel(heading, [
     lines,

@@ -1,7 +1,7 @@
 import { isFinding, isLow, type Entry, type Report } from '../../../core/reports';
 import { html, type Html } from '../../../core/reports/html';
 import { durationText, NO_VALUE, type Wording } from '../../../i18n';
-import { numberText, pressureText, typesShown } from '../words';
+import { numberText, pressureText, startText, typesShown } from '../words';
 import { panel } from './panels';
 
 interface Column {
@@ -61,17 +61,13 @@ function cell({ text, flagged }: Column, entry: Entry): Html {
   return html`<td>${flagged?.(entry) ? html`<u>${value}</u>` : value}</td>`;
 }
 
-function sessionRows(entry: Entry, columns: readonly Column[], { t, format }: Wording): Html {
-  const when = t('common.dayAndTime', {
-    day: format.date(entry.date, 'weekday'),
-    time: format.time(entry.time),
-  });
+function sessionRows(entry: Entry, columns: readonly Column[], wording: Wording): Html {
   const note = html`<tr>
     <td class="note" colspan="${columns.length + 1}"><bdi>${entry.notes}</bdi></td>
   </tr>`;
   return html`<tbody>
     <tr>
-      <th class="start">${when}</th>
+      <th class="start">${startText(entry, wording)}</th>
       ${columns.map((column) => cell(column, entry))}
     </tr>
     ${entry.notes ? note : null}

@@ -56,17 +56,31 @@ function fluidOrStatus({ fluidMl, outcome }: Entry, wording: Wording): string {
   return fluidMl === null ? wording.t(`dialysis.status.${outcome}`) : fluidText(fluidMl, wording);
 }
 
+/** Bars of millilitres, with their mean as a dashed level. */
+function fluidGraph(
+  range: DateRange,
+  bars: Series[],
+  average: { label: string; stats: Stats | null },
+  wording: Wording,
+): Graph {
+  const { label, stats } = average;
+  const points = stats
+    ? [range.from, range.to].map((date) => ({ day: middayOf(date), value: stats.mean }))
+    : [];
+  const series: Series[] = [...bars, { kind: 'steps', ink: 'text', label, points }];
+  const valueText = (ml: number): string => numberText(ml, 0, wording);
+  return datePlot({ range, series, include: [SMALLEST_AXIS_ML], valueText }, wording.format);
+}
+
 export function hemoSection({ hemo, entries, range }: Report, wording: Wording): Section {
   const measured = entries.filter(({ type, fluidMl }) => type === 'hemo' && fluidMl !== null);
   const points = pointsOf(measured, (entry) => entry.fluidMl);
+  const average = { label: wording.t('reports.fluid.perSession'), stats: hemo.fluid };
   return {
     ...heading('hemo', wording),
     leads: [perSession(hemo.fluid, wording), total(hemo.fluid, wording)],
     chart: {
-      graph: datePlot(
-        { range, include: [SMALLEST_AXIS_ML], series: [{ kind: 'bars', ink: 'accent', points }] },
-        wording.format,
-      ),
+      graph: fluidGraph(range, [{ kind: 'bars', ink: 'accent', points }], average, wording),
       stops: measured.map((entry) => sessionStop(entry, () => [fluidOrStatus(entry, wording)], wording)),
     },
     measures: [],
@@ -89,11 +103,12 @@ export function peritonealSection({ peritoneal, entries, range }: Report, wordin
   const days = exchangeDays(entries);
   const series = [dayBars(days, true, wording), dayBars(days, false, wording)];
   const each = (entry: Entry): string => fluidOrStatus(entry, wording);
+  const average = { label: wording.t('reports.fluid.perDay'), stats: peritoneal.fluidPerDay };
   return {
     ...heading('peritoneal', wording),
     leads: [perDay(peritoneal.fluidPerDay, wording), total(peritoneal.fluid, wording)],
     chart: {
-      graph: datePlot({ range, include: [SMALLEST_AXIS_ML], series }, wording.format),
+      graph: fluidGraph(range, series, average, wording),
       stops: days.map(({ date, exchanges, totalMl }) =>
         dayStop(date, exchanges, { lines: () => [fluidText(totalMl, wording)], each }, wording),
       ),

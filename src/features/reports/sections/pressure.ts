@@ -35,11 +35,12 @@ export function pressureSection(report: Report, wording: Wording): Section {
   const { t, format } = wording;
   const measured = report.entries.filter(({ before, after }) => before ?? after);
   const [before, after] = [t('dialysis.field.before'), t('dialysis.field.after')];
+  const [systolic, diastolic] = [t('dialysis.field.systolic'), t('dialysis.field.diastolic')];
   const series = [
-    { ...BEFORE, label: before, points: pointsOf(measured, (entry) => entry.before?.sys) },
-    { ...BEFORE, points: pointsOf(measured, (entry) => entry.before?.dia) },
-    { ...AFTER, label: after, points: pointsOf(measured, (entry) => entry.after?.sys) },
-    { ...AFTER, points: pointsOf(measured, (entry) => entry.after?.dia) },
+    { ...BEFORE, lane: systolic, label: before, points: pointsOf(measured, (entry) => entry.before?.sys) },
+    { ...AFTER, lane: systolic, label: after, points: pointsOf(measured, (entry) => entry.after?.sys) },
+    { ...BEFORE, lane: diastolic, points: pointsOf(measured, (entry) => entry.before?.dia) },
+    { ...AFTER, lane: diastolic, points: pointsOf(measured, (entry) => entry.after?.dia) },
   ];
   const readings = (entry: Entry): string[] =>
     labelledLines(
@@ -66,11 +67,10 @@ export function pressureSection(report: Report, wording: Wording): Section {
     leads: [average('before', report, wording), average('after', report, wording)],
     chart: {
       graph: datePlot({ range: report.range, series }, format),
-      height: 240,
+      height: 290,
       stops: measured.map((entry) => sessionStop(entry, readings, wording)),
     },
     empty: t('reports.pressure.empty'),
-    caption: t('reports.pressure.lines'),
     measures: [
       { ...meanMeasure(report.pressure.sysChange, change, wording), note: t('reports.pressure.changeNote') },
     ],

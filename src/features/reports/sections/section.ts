@@ -11,7 +11,7 @@ import {
 } from '../../../design/charts';
 import { NO_VALUE, type Wording } from '../../../i18n';
 import { openSession } from '../openSession';
-import { numberText, rangeText } from '../words';
+import { numberText, rangeText, startText } from '../words';
 
 export type SectionKey = 'completion' | 'pressure' | SessionType | 'weight' | 'wellness';
 
@@ -42,7 +42,7 @@ export interface Section {
   footnote?: string;
 }
 
-export const BEFORE = { kind: 'line', ink: 'accent' } satisfies Partial<Series>;
+export const BEFORE = { kind: 'line', ink: 'accent', filled: true } satisfies Partial<Series>;
 export const AFTER = { kind: 'line', ink: 'muted', hollow: true } satisfies Partial<Series>;
 
 export function blankMeasure(label: string): Measure {
@@ -82,37 +82,34 @@ export function pointsOf(
   });
 }
 
-export function sessionStop(entry: Entry, linesOf: (entry: Entry) => string[], { t, format }: Wording): Stop {
+export function sessionStop(entry: Entry, linesOf: (entry: Entry) => string[], wording: Wording): Stop {
   return {
     day: dayOf(entry),
     read: () => ({
-      title: t('common.dayAndTime', {
-        day: format.date(entry.date, 'weekday'),
-        time: format.time(entry.time),
-      }),
+      title: startText(entry, wording),
       lines: linesOf(entry),
-      actions: [{ label: t('reports.openSession'), onPress: () => openSession(entry.id) }],
+      links: [{ label: wording.t('reports.openSession'), onPress: () => openSession(entry.id) }],
     }),
   };
 }
 
-/** A day of several sessions, with a button for each. */
+/** A day of several sessions, with a link to each. */
 export function dayStop(
   date: LocalDate,
   entries: readonly Entry[],
   words: { lines?(): string[]; each(entry: Entry): string },
-  { t, format }: Wording,
+  { format }: Wording,
 ): Stop {
   return {
     day: middayOf(date),
     read: () => ({
-      title: format.date(date, 'weekday'),
+      title: format.date(date, 'long'),
       lines: words.lines?.() ?? [],
-      actions: entries.map((entry) => {
-        const label = t('common.pair', { first: format.time(entry.time), second: words.each(entry) });
-        const spoken = t('reports.labelled', { label: t('reports.openSession'), value: label });
-        return { label, spoken, onPress: () => openSession(entry.id) };
-      }),
+      links: entries.map((entry) => ({
+        label: format.time(entry.time),
+        value: words.each(entry),
+        onPress: () => openSession(entry.id),
+      })),
     }),
   };
 }

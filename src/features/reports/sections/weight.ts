@@ -78,7 +78,7 @@ export function weightSection(report: Report, wording: Wording): Section {
     t('reports.weight.target'),
   ];
   const series: Series[] = [
-    { ...BEFORE, label: before, filled: true, points: pointsOf(weighed, (entry) => entry.weightPreKg) },
+    { ...BEFORE, label: before, points: pointsOf(weighed, (entry) => entry.weightPreKg) },
     { ...AFTER, label: after, points: pointsOf(weighed, (entry) => entry.weightPostKg) },
     { kind: 'steps', ink: 'text', label: target, points: pointsOf(weighed, (entry) => entry.targetWeightKg) },
   ];
