@@ -71,7 +71,7 @@ export function ReportBody({ report, onPickMonth, onReveal }: Props): ReactNode 
           <Column gap="none" aria-live="polite">
             {('days' in report.period || report.unfinished) && (
               <Text weight="bold" center>
-                {periodText(report, wording)}
+                {report.unfinished ? t('reports.months.unfinished') : periodText(report, wording)}
               </Text>
             )}
             <Text size="caption" color="muted" center>

@@ -48,7 +48,7 @@ function Months({ months, onPick }: Pick<Props, 'onPick'> & { months: MonthFigur
       ))}
       {months.some((month) => month.unfinished) && (
         <Text size="small" color="muted">
-          {t('reports.months.unfinished')}
+          * {t('reports.months.unfinished')}
         </Text>
       )}
     </Card>

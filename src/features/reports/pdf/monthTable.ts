@@ -28,6 +28,8 @@ export function monthTable(months: readonly MonthFigures[], wording: Wording): H
       </thead>
       ${rows}
     </table>`,
-    months.some((month) => month.unfinished) ? html`<small>${t('reports.months.unfinished')}</small>` : null,
+    months.some((month) => month.unfinished)
+      ? html`<small>* ${t('reports.months.unfinished')}</small>`
+      : null,
   ]);
 }

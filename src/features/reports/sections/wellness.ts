@@ -38,7 +38,13 @@ export function wellnessSection(report: Report, wording: Wording): Section {
     value: mean,
   }));
   const series: Series[] = [
-    { kind: 'line', ink: 'accent', filled: true, label: t('reports.wellness.weekly'), points: weeks },
+    {
+      kind: 'line',
+      ink: 'accent',
+      filled: true,
+      label: t('reports.wellness.weekly'),
+      points: weeks.length > 1 ? weeks : [],
+    },
     {
       kind: 'dots',
       ink: 'muted',
