@@ -43,6 +43,11 @@ export const NO_VALUE = '—';
 const A_SUNDAY = '2023-12-31';
 const LIST_MARKS: Partial<Record<Language, string>> = { zh: '、', ja: '、', ar: '، ' };
 
+/** Keeps a text's own direction inside Arabic. One that begins with an isolated part is an Arabic phrase. */
+export function isolated(text: string): string {
+  return `${/^[\u2066-\u2068]/.test(text) ? '\u2067' : '\u2068'}${text}\u2069`;
+}
+
 /** Building an Intl formatter is slow, so each is built once. */
 function cached<Options, Formatter>(build: (options: Options) => Formatter): (options: Options) => Formatter {
   const built = new Map<string, Formatter>();
@@ -95,8 +100,6 @@ export function createFormat(language: Language, device: DeviceLocale): Format {
         .format(new Date(`${A_SUNDAY}T${time}:00Z`))
         .replace(/\s/g, '\u00a0'),
     list: (items) =>
-      items
-        .map((item) => (language === 'ar' ? `\u200f\u2068${item}\u2069` : item))
-        .join(LIST_MARKS[language] ?? ', '),
+      items.map((item) => (language === 'ar' ? isolated(item) : item)).join(LIST_MARKS[language] ?? ', '),
   };
 }

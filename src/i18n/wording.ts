@@ -2,7 +2,7 @@ import 'intl-pluralrules';
 import { createInstance, type FormatterModule, type TFunction, type i18n } from 'i18next';
 import type { Language } from '../core/languages';
 import { loadCatalogue } from './catalogues';
-import { createFormat, type Format } from './format';
+import { createFormat, isolated, type Format } from './format';
 import type { DeviceLocale } from './locale';
 
 /** All that it takes to put something into words in one language. */
@@ -23,7 +23,7 @@ function valueFormatter(format: Format, rtl: boolean): FormatterModule {
     addCached() {},
     format(value: unknown) {
       if (typeof value === 'number') return format.number(value);
-      return rtl ? `\u2068${String(value)}\u2069` : String(value);
+      return rtl ? isolated(String(value)) : String(value);
     },
   };
 }
