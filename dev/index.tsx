@@ -25,4 +25,5 @@ function Phone(): ReactNode {
 enableScreens();
 globalThis.dev = controls;
 registerRootComponent(Phone);
-setTimeout(controls.keepBundleAtHand, SETTLED_MS);
+// Browser tests set this key, and fetch ahead only before they go offline.
+if (!sessionStorage.getItem('dev.lazy')) setTimeout(controls.keepBundleAtHand, SETTLED_MS);

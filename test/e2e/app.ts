@@ -53,6 +53,9 @@ export const test = base.extend<{ app: ReturnType<typeof appOn> }>({
         const url = new URL(request.url());
         if (url.protocol !== 'data:' && url.origin !== baseURL) faults.push(`Request to ${url}`);
       });
+      await context.addInitScript(
+        () => location.protocol === 'http:' && sessionStorage.setItem('dev.lazy', '1'),
+      );
       await run(appOn(page));
       expect(faults).toEqual([]);
     },
