@@ -1,16 +1,18 @@
 import type { Language } from '../../core/languages';
+import de from './de.jsonc';
 import en from './en.jsonc';
 import es from './es.jsonc';
+import fr from './fr.jsonc';
 import pt from './pt.jsonc';
 import vi from './vi.jsonc';
 
 /** The asset that holds the `Knowledge` of each language. */
 export const KNOWLEDGE: Record<Language, number> = {
   ar: en,
-  de: en,
+  de,
   en,
   es,
-  fr: en,
+  fr,
   id: en,
   ja: en,
   ko: en,
