@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,13 +17,12 @@ export function SummaryCard({ report }: { report: Report }): ReactNode {
   const notices = useNotices();
   const colors = useColors();
 
-  const sharing = useMutation({
-    async mutationFn() {
-      const handout = await runtime.read((db, moment) => loadHandout(db, moment, report.period, report.only));
-      await runtime.services.printer.sharePdf(handoutPage(handout, wording));
-    },
-    onError: () => notices.fail(t('reports.shareFailed')),
-  });
+  function share(): Promise<void> {
+    return runtime
+      .read((db, moment) => loadHandout(db, moment, report.period, report.only))
+      .then((handout) => runtime.services.printer.sharePdf(handoutPage(handout, wording)))
+      .catch(() => notices.fail(t('reports.shareFailed')));
+  }
 
   return (
     <Card style={{ backgroundColor: colors.header }}>
@@ -44,13 +42,7 @@ export function SummaryCard({ report }: { report: Report }): ReactNode {
           );
         })}
       </Column>
-      <Button
-        kind="tinted"
-        icon={Share}
-        label={t('reports.share')}
-        disabled={sharing.isPending}
-        onPress={() => sharing.mutate()}
-      />
+      <Button kind="tinted" icon={Share} label={t('reports.share')} onPress={share} />
     </Card>
   );
 }
