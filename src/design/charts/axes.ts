@@ -10,13 +10,14 @@ export type Scale = ScaleLinear<number, number>;
 /** A band of a chart with a value axis of its own. */
 export interface Lane {
   title?: string;
-  top: number;
   series: Series[];
   y: Scale;
   ticks: number[];
 }
 
-export const MARGIN = { top: 10, title: 26, bottom: 28, side: 8 };
+export const MARGIN = { top: 10, bottom: 28, side: 8 };
+/** The part of a titled lane that its title takes. */
+const TITLE_SHARE = 0.27;
 const TICK_SPACING = { usual: 36, least: 16 };
 
 export function middayOf(date: LocalDate): number {
@@ -36,13 +37,13 @@ export function lanesOf(all: readonly Series[], include: readonly number[], heig
   const groups = [...groupBy(all, (series) => series.lane)];
   const depth = (height - MARGIN.bottom) / groups.length;
   return groups.map(([title, series], index) => {
-    const top = index * depth;
-    const length = depth - (title ? MARGIN.title : MARGIN.top);
+    const floor = (index + 1) * depth;
+    const length = depth - (title ? Math.max(2 * MARGIN.top, TITLE_SHARE * depth) : MARGIN.top);
     const count = Math.max(4, Math.round(length / TICK_SPACING.usual));
-    const y = scaleLinear(domainOf(series, include), [top + depth, top + depth - length]).nice(count);
+    const y = scaleLinear(domainOf(series, include), [floor, floor - length]).nice(count);
     const ticks = y.ticks(count);
     const apart = Math.ceil((TICK_SPACING.least * (ticks.length - 1)) / length);
-    return { title, top, series, y, ticks: ticks.filter((_, place) => place % apart === 0) };
+    return { title, series, y, ticks: ticks.filter((_, place) => place % apart === 0) };
   });
 }
 

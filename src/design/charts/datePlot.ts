@@ -72,14 +72,14 @@ function draw(plot: Plot, size: Size, format: Format): ChartDrawing {
       .filter((shape) => shape.path),
     labels: [
       ...ticks.map((tick) => ({ ...tick, x: left - 6, leads: true })),
-      ...lanes.flatMap(({ title, top }) =>
-        title ? { x: (left + size.width) / 2, y: top + 15, text: title } : [],
+      ...lanes.flatMap(({ title, y }) =>
+        title ? { x: (left + size.width) / 2, y: Math.min(...y.range()) - 14, text: title } : [],
       ),
       ...dateLabels(range, x, size, format),
     ],
     distance: (day, from) => Math.abs(x(day) - from.x),
     highlight: (day) => [
-      { path: `M${x(day)} ${MARGIN.top}V${size.height - MARGIN.bottom + 6}`, stroke: 'muted' },
+      { path: lanes.map(({ y }) => `M${x(day)} ${y.range().join('V')}`).join(''), stroke: 'muted' },
       ...lanes.flatMap((lane) => ringsAt(day, lane, x)),
     ],
   };

@@ -13,7 +13,7 @@ import { stylesFor } from './styles';
 
 /** Charts give up height to a second type of dialysis and to a long list of medications. */
 function chartHeightFor({ report, medications }: Handout): number {
-  const most = typesShown(report).length > 1 ? 135 : 170;
+  const most = typesShown(report).length > 1 ? 125 : 150;
   return Math.max(85, most - 4 * medications.length);
 }
 

@@ -67,7 +67,7 @@ export function pressureSection(report: Report, wording: Wording): Section {
     leads: [average('before', report, wording), average('after', report, wording)],
     chart: {
       graph: datePlot({ range: report.range, series }, format),
-      height: 290,
+      height: 310,
       stops: measured.map((entry) => sessionStop(entry, readings, wording)),
     },
     empty: t('reports.pressure.empty'),
