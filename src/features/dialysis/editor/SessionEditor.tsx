@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState, type FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { draftSchema, type SessionDraft } from '../../../core/dialysis/draft';
 import { HOUR } from '../../../core/time';
@@ -49,6 +49,12 @@ export function SessionEditor({ saved, draft, lastFillMl }: Opening): ReactNode 
       return form.subscribe({ formState: { values: true }, callback: () => void form.trigger() });
   }, [form, isSubmitted]);
 
+  // The keypad or the footer can cover the error under a field, so the notice repeats the first one.
+  function refuse(errors: FieldErrors<SessionValues>): void {
+    const [first] = Object.values(errors);
+    notices.fail(`${t('common.checkFields')}\n${first?.message ?? ''}`.trim());
+  }
+
   function show(result: SaveOutcome): void {
     setOutcome(result);
     if (result.kind === 'timeTaken') {
@@ -68,7 +74,7 @@ export function SessionEditor({ saved, draft, lastFillMl }: Opening): ReactNode 
         runtime
           .write((db, at) => saveDraft(db, { id, draft: typed, newId, ...answers }, at))
           .then(show, () => notices.fail(t('common.saveFailed'))),
-      () => notices.fail(t('common.checkFields')),
+      refuse,
     )();
 
   const plan = <PlanCard form={form} isNew={!saved} />;
