@@ -3,8 +3,10 @@ import de from './de.jsonc';
 import en from './en.jsonc';
 import es from './es.jsonc';
 import fr from './fr.jsonc';
+import ja from './ja.jsonc';
 import pt from './pt.jsonc';
 import vi from './vi.jsonc';
+import zh from './zh.jsonc';
 
 /** The asset that holds the `Knowledge` of each language. */
 export const KNOWLEDGE: Record<Language, number> = {
@@ -14,10 +16,10 @@ export const KNOWLEDGE: Record<Language, number> = {
   es,
   fr,
   id: en,
-  ja: en,
+  ja,
   ko: en,
   pt,
   th: en,
   vi,
-  zh: en,
+  zh,
 };
