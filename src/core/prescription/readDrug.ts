@@ -67,9 +67,12 @@ function doseOf(directions: Token[], timing: Token[], form?: Form): FindingOf<'d
   const isApart = (index: number): boolean =>
     is(directions[index - 1] ?? directions[index + 1], 'gap', 'dash', 'cross', 'open') &&
     is(directions[index + 1], 'gap', 'dash', 'close', 'cross');
+  // So may one that multiplies the strength: "20mg*7片".
+  const isPackSize = (index: number): boolean => directions[index - 1]?.key === '*';
   const timedLines = new Set(timing.map(({ line }) => line));
   const tokens = directions.filter(
-    (token, index) => is(token, 'amount', 'total') && timedLines.has(token.line) && !isApart(index),
+    (token, index) =>
+      is(token, 'amount', 'total') && timedLines.has(token.line) && !isApart(index) && !isPackSize(index),
   );
   const [amount = NaN, other] = valuesOf(tokens, 'amount', 'total');
   const usual = form === 'tablet' || form === 'capsule' ? USUAL_DOSE_UNIT[form] : null;

@@ -48,6 +48,8 @@ const SPACED_LETTERS = new RegExp(
   `(?<![${UNSPACED}${THAI_MARKS}])${LONE_LETTER}(?: ${LONE_LETTER}){2,}`,
   'g',
 );
+/** Recognition takes 夕 (evening) for the kana タ, which would lose a dose. */
+const EVENING_AS_KANA = /(?<![\u30a1-\u30fa\u30fc])タ(?![\u30a1-\u30fa\u30fc])/g;
 const SAME_LETTER: Record<string, string> = {
   đ: 'd',
   ß: 'ss',
@@ -86,6 +88,7 @@ export function tidy(line: string): string {
     .replace(/\t|[-._=]{3,}/g, '  ')
     .replace(SPACED_LETTERS, (letters) => letters.replaceAll(' ', ''))
     .replace(SPACE_IN_CJK, '$1')
+    .replace(EVENING_AS_KANA, '夕')
     .trim();
 }
 
