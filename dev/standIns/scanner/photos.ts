@@ -1,5 +1,6 @@
 import { pickPhoto } from '../../../src/services/scanner/pickPhoto';
 import { LONGEST_SIDE, type Photos } from '../../../src/services/scanner/scanner';
+import { drawScaled } from '../../../src/services/scanner/tesseract/drawScaled';
 
 export async function blobAt(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
@@ -8,18 +9,9 @@ export async function blobAt(uri: string): Promise<Blob> {
 export const browserPhotos: Photos = {
   pick: pickPhoto,
   async scale(uri) {
-    const whole = await createImageBitmap(await blobAt(uri));
-    const scale = Math.min(1, LONGEST_SIDE / Math.max(whole.width, whole.height));
-    const [width, height] = [Math.ceil(whole.width * scale), Math.ceil(whole.height * scale)];
-    const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-    if (!context) throw new Error('No canvas to draw on');
-    context.fillStyle = 'white';
-    context.fillRect(0, 0, width, height);
-    context.imageSmoothingQuality = 'high';
-    context.drawImage(whole, 0, 0, width, height);
-    whole.close();
-    const copy = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: 0.9 });
-    return { uri: URL.createObjectURL(copy), width, height };
+    const { canvas } = await drawScaled(await blobAt(uri), (side) => Math.min(1, LONGEST_SIDE / side));
+    const copy = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.9 });
+    return { uri: URL.createObjectURL(copy), width: canvas.width, height: canvas.height };
   },
   discard: (uri) => URL.revokeObjectURL(uri),
 };

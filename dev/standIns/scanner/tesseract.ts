@@ -9,7 +9,7 @@ import por from '@tesseract.js-data/por/4.0.0_best_int/por.traineddata.gz';
 import spa from '@tesseract.js-data/spa/4.0.0_best_int/spa.traineddata.gz';
 import vie from '@tesseract.js-data/vie/4.0.0_best_int/vie.traineddata.gz';
 import { createQueue } from '../../../src/core/queue';
-import { linesOf, type TesseractOutput, type TextLine } from '../../../src/core/recognition';
+import type { TesseractOutput } from '../../../src/core/recognition';
 import type { GrayImage } from '../../../src/core/recognition/image/gray';
 import { TESSERACT_FILES } from '../../../src/services/scanner/tesseract/files';
 import { fileOf } from '../assets';
@@ -54,10 +54,10 @@ export async function readInWorker(
   page: GrayImage,
   names: Model[],
   onProgress?: (share: number) => void,
-): Promise<TextLine[]> {
+): Promise<TesseractOutput> {
   const models: Record<string, Blob> = {};
   for (const name of names) models[name] = await fileOf(FILES[name]);
-  return linesOf(await ask<TesseractOutput>({ wasm: await fileOf(FILES.engine), page, models }, onProgress));
+  return ask({ wasm: await fileOf(FILES.engine), page, models }, onProgress);
 }
 
 /** Fetches the worker, the engine and the models, one by one. Nothing is unpacked until a scan needs it. */

@@ -1,4 +1,5 @@
 import { GOOD_KEYWORD_SCORE, keywordScore } from '../prescription';
+import { timetableKeywords } from '../timetable';
 
 /** What a recogniser made of a photo. */
 export interface Reading {
@@ -11,15 +12,19 @@ export interface Reading {
 /** A stray keyword in the noise of a wrong script must not decide. */
 const CLEAR_LEAD = 1;
 
+function scoreOf(text: string): number {
+  return Math.max(keywordScore(text), timetableKeywords(text));
+}
+
 export function readsWell({ text }: Reading): boolean {
-  return keywordScore(text) >= GOOD_KEYWORD_SCORE;
+  return scoreOf(text) >= GOOD_KEYWORD_SCORE;
 }
 
 /** The reading with the most keywords. They come most trusted first, and a later one needs a clear lead. */
 export function bestReading(readings: Reading[]): Reading {
   let best: { reading: Reading; score: number } = { reading: { text: '', doubtful: [] }, score: -Infinity };
   for (const reading of readings.filter(hasText)) {
-    const score = keywordScore(reading.text);
+    const score = scoreOf(reading.text);
     if (score >= best.score + CLEAR_LEAD) best = { reading, score };
   }
   return best.reading;

@@ -1,4 +1,5 @@
 import { sortBy, sum } from '../lists';
+import { textsOf, type Span } from './columns';
 
 export interface Point {
   x: number;
@@ -22,11 +23,8 @@ interface Cell extends Point {
 
 // In line heights.
 const SAME_ROW = 0.6;
-const COLUMN_GAP = 1;
 /** The slope of a short frame is mostly noise, so it counts as if this much level text were added. */
 const STEADYING = 2;
-
-const COLUMN_MARK = '  ';
 
 /** Long frames weigh most. */
 function tiltOf(frames: Frame[]): number {
@@ -51,15 +49,14 @@ function levelled({ text, corners }: Frame, tilt: number): Cell {
   };
 }
 
-/** The room between two cells, in line heights. */
-function gapBetween(before: Cell, cell: Cell): number {
-  return (cell.x - before.x - (cell.width + before.width) / 2) / Math.max(before.height, cell.height);
+function spanOf({ text, x, width }: Cell): Span {
+  return { text, left: x - width / 2, right: x + width / 2 };
 }
 
 /** How far a cell is from continuing the row that `before` ends, in line heights. */
 function drift(before: Cell, cell: Cell): number {
-  if (gapBetween(before, cell) < -1) return Infinity;
   const height = Math.max(before.height, cell.height);
+  if (spanOf(cell).left < spanOf(before).right - height) return Infinity;
   const slope = (before.fall + cell.fall) / (before.width + cell.width + STEADYING * height);
   return Math.abs(cell.y - before.y - slope * (cell.x - before.x)) / height;
 }
@@ -68,14 +65,15 @@ function drift(before: Cell, cell: Cell): number {
 export function rowsOf(frames: Frame[]): string[] {
   const tilt = tiltOf(frames);
   const cells = frames.map((frame) => levelled(frame, tilt));
-  const rows: { text: string; first: Cell; last: Cell }[] = [];
-  for (const cell of sortBy(cells, ({ x, width }) => x - width / 2)) {
+  const rows: { cells: Cell[]; last: Cell }[] = [];
+  for (const cell of sortBy(cells, (each) => spanOf(each).left)) {
     const near = rows.filter(({ last }) => drift(last, cell) < SAME_ROW);
     const [row] = sortBy(near, ({ last }) => drift(last, cell));
     if (row) {
-      row.text += (gapBetween(row.last, cell) > COLUMN_GAP ? COLUMN_MARK : ' ') + cell.text;
+      row.cells.push(cell);
       row.last = cell;
-    } else rows.push({ text: cell.text, first: cell, last: cell });
+    } else rows.push({ cells: [cell], last: cell });
   }
-  return sortBy(rows, ({ first, last }) => first.y + last.y).map(({ text }) => text);
+  const downwards = sortBy(rows, (row) => sum(row.cells.map(({ y }) => y)) / row.cells.length);
+  return textsOf(downwards.map((row) => ({ spans: row.cells.map(spanOf), height: row.last.height })));
 }

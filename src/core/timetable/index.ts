@@ -1,1 +1,2 @@
 export * from './readTimetable';
+export { timetableKeywords } from './text/language';

@@ -11,11 +11,14 @@ import {
 } from '../../core/recognition';
 import type { ReadOptions } from './scanner';
 
+/** One page, read three times. Thai and Arabic apart, so that neither lends the other its digits. */
+export type TesseractOutputs = Record<'arabic' | 'thai' | 'english', TesseractOutput>;
+
 /** The ways in which a phone can read one photo. */
 export interface Passes {
   /** One for each of ML Kit's scripts, Latin first. */
   mlKit: (() => Promise<TextRecognitionResult>)[];
-  tesseract(options: ReadOptions): Promise<TesseractOutput>;
+  tesseract(options: ReadOptions): Promise<TesseractOutputs>;
 }
 
 const ML_KIT_SHARE = 0.5;
@@ -39,11 +42,11 @@ export async function readInTurn(passes: Passes, { signal, onProgress }: ReadOpt
   if (signal.aborted || readsWell(best)) return best;
 
   try {
-    const output = await passes.tesseract({
+    const { arabic, thai, english } = await passes.tesseract({
       signal,
       onProgress: (share) => onProgress(ML_KIT_SHARE + (1 - ML_KIT_SHARE) * share),
     });
-    return bestReading([best, readingOf(linesOf(output))]);
+    return bestReading([best, readingOf(linesOf(arabic)), readingOf(linesOf(thai, english))]);
   } catch (error) {
     if (!hasText(best)) throw error;
     // The page may be Arabic or Thai, whose letters ML Kit can take for digits.

@@ -9,7 +9,8 @@ interface Blot {
 
 const SPECK = 6;
 // In letter heights.
-const LEAST_GRID = 12;
+const WIDEST_WORD = 12;
+const TALLEST_LETTER = 4;
 const LEAST_RUN = 1.6;
 /** The grey edge of a ruling, in pixels. */
 const FRINGE = 2;
@@ -57,7 +58,7 @@ export function eraseRulings(image: GrayImage): GrayImage {
   }
 
   for (const blot of blots) {
-    if (Math.max(blot.width, blot.height) < LEAST_GRID * letter) continue;
+    if (blot.width < WIDEST_WORD * letter && blot.height < TALLEST_LETTER * letter) continue;
     for (const at of blot.points) {
       eraseRun(at, 1, width);
       eraseRun(at, width, 1);

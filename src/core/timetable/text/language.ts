@@ -1,6 +1,6 @@
-import { languageOf, type Language } from '../../languages';
+import { languageOf, LANGUAGES, type Language } from '../../languages';
 import { sortBy, sum } from '../../lists';
-import type { Atom } from './fold';
+import { atomsOf, type Atom } from './fold';
 import { joined, lexiconOf } from './lexicon';
 
 const IN_LATIN_SCRIPT: Language[] = ['en', 'vi', 'es', 'fr', 'de', 'pt', 'id'];
@@ -55,4 +55,15 @@ export function languagesOf(lines: Atom[][], locale: string): Language[] {
   return ranked
     .filter((entry) => entry.language === 'en' || (entry === foreign && isPresent))
     .map(({ language }) => language);
+}
+
+/** Shorter words turn up in the noise of a wrong script. */
+const TELLING_CLUE = /.{4}|[一-鿿가-힣]{2}/;
+
+/** How many different schedule words of one language a text holds. */
+export function timetableKeywords(text: string): number {
+  const clues = cluesIn(text.split('\n').map(atomsOf)).filter((clue) => TELLING_CLUE.test(clue));
+  return Math.max(
+    ...LANGUAGES.map((language) => clues.filter((clue) => lexiconOf(language).has(clue)).length),
+  );
 }

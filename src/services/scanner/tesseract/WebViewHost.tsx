@@ -2,14 +2,14 @@ import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { createRef, useImperativeHandle, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TesseractOutput } from '../../../core/recognition';
+import type { TesseractOutputs } from '../readInTurn';
 import type { ReadOptions } from '../scanner';
 import { TESSERACT_FILES, type TesseractFile } from './files';
 import TesseractPage from './TesseractPage';
 
 interface Job extends Pick<ReadOptions, 'onProgress'> {
   photoUri: string;
-  resolve(output: TesseractOutput): void;
+  resolve(output: TesseractOutputs): void;
   reject(error: Error): void;
 }
 
@@ -19,7 +19,7 @@ const host = createRef<(job: Job) => void>();
 export function readInWebView(
   photoUri: string,
   { signal, onProgress }: ReadOptions,
-): Promise<TesseractOutput> {
+): Promise<TesseractOutputs> {
   return new Promise((resolve, reject) => {
     if (!host.current) throw new Error('No WebViewHost is mounted');
     signal.addEventListener('abort', () => reject(new Error('Cancelled')));
