@@ -11,6 +11,9 @@ import { FIELD_LABELS, fieldTexts } from './fieldText';
 /** Named even when they were not read. */
 const MAIN_FIELDS: ReadField[] = ['strength', 'dose', 'schedule'];
 
+/** Each printed line keeps its own direction, whatever the app's is. */
+const isolated = (lines: string): string => lines.replace(/.+/g, '\u2068$&\u2069');
+
 function Value({ field, text }: { field: ReadField; text: string | null }): ReactNode {
   const { t } = useWording();
   return (
@@ -39,10 +42,10 @@ export function ReadValues({ drug, offer }: Props): ReactNode {
   const read = READ_FIELDS.filter((field) => drug[field]);
   return (
     <Column>
-      {[...groupBy(read, (field) => drug[field]?.line)].map(([line, fields]) => (
+      {[...groupBy(read, (field) => drug[field]?.line ?? '')].map(([line, fields]) => (
         <Column key={line} gap="xs">
           <View style={styles.quote}>
-            <Text size="caption">{line}</Text>
+            <Text size="caption">{isolated(line)}</Text>
           </View>
           {fields.map((field) => (
             <Column key={field} gap="xs">
