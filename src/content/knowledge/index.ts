@@ -3,23 +3,12 @@ import de from './de.jsonc';
 import en from './en.jsonc';
 import es from './es.jsonc';
 import fr from './fr.jsonc';
+import id from './id.jsonc';
 import ja from './ja.jsonc';
+import ko from './ko.jsonc';
 import pt from './pt.jsonc';
 import vi from './vi.jsonc';
 import zh from './zh.jsonc';
 
 /** The asset that holds the `Knowledge` of each language. */
-export const KNOWLEDGE: Record<Language, number> = {
-  ar: en,
-  de,
-  en,
-  es,
-  fr,
-  id: en,
-  ja,
-  ko: en,
-  pt,
-  th: en,
-  vi,
-  zh,
-};
+export const KNOWLEDGE: Record<Language, number> = { ar: en, de, en, es, fr, id, ja, ko, pt, th: en, vi, zh };
