@@ -5,7 +5,7 @@ import { MonthStepper, Segments } from '../../design';
 import { useWording } from '../../i18n';
 import { useMoment } from '../../runtime';
 
-const DAY_COUNTS = [30, 60, 90];
+export const DAY_COUNTS = [30, 60, 90];
 
 export function PeriodPicker({
   period,

@@ -1,15 +1,20 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SESSION_TYPES, type SessionType } from '../../core/dialysis/session';
 import type { Period } from '../../core/reports';
 import type { Month } from '../../core/time';
-import { loadReport } from '../../db/reports';
 import { Loaded, Segments, space } from '../../design';
 import { useWording } from '../../i18n';
-import { useRecords } from '../../runtime';
-import { PeriodPicker } from './PeriodPicker';
+import { DAY_COUNTS, PeriodPicker } from './PeriodPicker';
 import { ReportBody } from './ReportBody';
+import { useReport } from './useReport';
+
+/** Reads a period before it is chosen, so that the switch takes one render. */
+function ReadAhead({ days, type }: { days: number; type: SessionType | null }): ReactNode {
+  useReport({ days }, type);
+  return null;
+}
 
 function TypeFilter({
   type,
@@ -29,7 +34,9 @@ function TypeFilter({
 export function Reports(): ReactNode {
   const [period, setPeriod] = useState<Period>({ days: 30 });
   const [type, setType] = useState<SessionType | null>(null);
-  const query = useRecords(['report', period, type], (db, moment) => loadReport(db, moment, period, type));
+  const query = useReport(period, type);
+  const isCurrent = query.isSuccess && !query.isStale;
+  const isPainted = useDeferredValue(isCurrent, false);
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
 
@@ -54,6 +61,7 @@ export function Reports(): ReactNode {
         <Loaded query={query}>
           {(report) => <ReportBody report={report} onPickMonth={pickMonth} onReveal={reveal} />}
         </Loaded>
+        {isCurrent && isPainted && DAY_COUNTS.map((days) => <ReadAhead key={days} days={days} type={type} />)}
       </View>
     </ScrollView>
   );
