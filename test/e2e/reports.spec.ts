@@ -44,8 +44,9 @@ test('a tapped point shows its values and opens its session, and an edit reaches
   page,
 }) => {
   await openReports(page, 'fourSessions');
-  await app.tap(/^Blood pressure, 160\/92/);
   const chart = app.button(/^Chart: Blood pressure\. Before: 160\/92 mmHg, 2 readings/);
+  await chart.waitFor();
+  await app.tap(/^Blood pressure, 160\/92/);
   await expect(chart).toBeInViewport();
   await chart.click({ position: { x: 200, y: 60 } });
   await expect(app.text('Before: 170/94')).toBeVisible();
