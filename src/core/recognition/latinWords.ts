@@ -58,7 +58,11 @@ export function withLatinWords(line: Word[], page: Word[]): Word[] {
   });
   const kept = line.filter((own) => !better.some((word) => holds(word, own)));
   // The "40" of "40 mg", when the two had been read as one word.
-  const orphans = english.filter((word) => NUMBER.test(word.text) && !kept.some((own) => overlap(word, own)));
+  const orphans = english.filter(
+    (word) =>
+      NUMBER.test(word.text) &&
+      line.some((own) => !kept.includes(own) && holds(own, word) && own.text.startsWith(word.text)),
+  );
   return sortBy(
     [...new Set([...better, ...orphans]), ...kept.map((own) => crossChecked(own, english))],
     ({ left }) => left,

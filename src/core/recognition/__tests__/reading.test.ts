@@ -33,6 +33,7 @@ describe("Tesseract's words", () => {
 
   test.each([
     ['타이레놀정 500019@75', 'Etol2f@0 500mg@92', '타이레놀정 500mg'],
+    ['วันละ 2  ครั้ง', 'Sua:@30  2 ASL@30', 'วันละ 2  ครั้ง'],
     ['다이아벡스정50009', 'CHOIOf500mg@0', '다이아벡스정500mg'],
     ['เพ๑1@0 5 ทาด@60 วันละ@93', 'Amlodipine 5 mg Sua:@88', 'Amlodipine 5 mg วันละ'],
   ])('"%s" takes its Latin print from the English reading', (own, english, text) => {
