@@ -13,7 +13,7 @@ import {
   showRemindersInForeground,
 } from './src/services/reminders/phoneReminders';
 import { phoneCamera } from './src/services/scanner/phoneCamera';
-import { phonePhotos } from './src/services/scanner/phonePhotos';
+import { discardLeftPhotos, phonePhotos } from './src/services/scanner/phonePhotos';
 import { phoneRecognizer } from './src/services/scanner/phoneRecognizer';
 import { phoneAssets } from './src/services/storage/phoneAssets';
 import { phoneStorage } from './src/services/storage/phoneStorage';
@@ -37,3 +37,4 @@ void preventAutoHideAsync();
 showRemindersInForeground();
 void workInBackground(launcher.start);
 registerRootComponent(() => <Root launcher={launcher} />);
+discardLeftPhotos();

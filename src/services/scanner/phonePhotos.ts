@@ -1,7 +1,18 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { pickPhoto } from './pickPhoto';
 import { LONGEST_SIDE, type Photos } from './scanner';
+
+/** Where expo-camera, expo-image-picker and expo-image-manipulator put their copies. */
+const PHOTO_FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator'];
+
+/** Deletes the photos of a scan during which the app was closed. */
+export function discardLeftPhotos(): void {
+  for (const name of PHOTO_FOLDERS) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
+}
 
 export const phonePhotos: Photos = {
   pick: pickPhoto,
