@@ -40,6 +40,11 @@ export async function tallyPhone(db: Db, since: Instant): Promise<PhoneTally> {
   return { medications, doseEvents, sessions, newer };
 }
 
+/** Ids are random, so with SQLite's usual 2 MB of cache an import writes each index page many times over. */
+export async function widenCache(db: Db): Promise<void> {
+  await db.run(sql`pragma cache_size = -48000`);
+}
+
 /** Merges a backup into what is stored, and writes only what that changes. */
 export async function mergeBackup(db: Db, backup: Backup, moment: Moment, progress: Progress): Promise<void> {
   const before = await allRecords(db);

@@ -3,7 +3,7 @@ import { readBackup } from '../../core/backup/readBackup';
 import { BackupRefused } from '../../core/backup/refusal';
 import type { Settings } from '../../core/settings';
 import { backupText } from '../../db/backupExport';
-import { mergeBackup } from '../../db/backupImport';
+import { mergeBackup, widenCache } from '../../db/backupImport';
 import { eraseRecords, eraseTables } from '../../db/erase';
 import type { Runtime } from '../../runtime';
 import { catchUp } from '../../runtime/catchUp';
@@ -59,6 +59,7 @@ export async function importBackup(
   const before = runtime.settings.get();
   try {
     await runtime.write(async (db, moment) => {
+      await widenCache(db);
       await (way === 'replace' ? eraseRecords(db) : catchUp(db, moment));
       await mergeBackup(db, backup, moment, progress);
       await catchUp(db, moment);
