@@ -133,7 +133,9 @@ async function perform(phone, { kind, which, ...values }) {
   if (kind === 'dismiss' && dose) await runtime.write((db) => dismissDose(db, dose));
 }
 
+/** Notifications go off, since planning reminders after each step would take most of the time. */
 export async function live(phone, steps) {
+  phone.reminders.state = 'denied';
   for (const step of steps) {
     phone.clock.instant += MINUTE + 2;
     await perform(phone, step);

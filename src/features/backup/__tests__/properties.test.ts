@@ -3,7 +3,8 @@ import { isLogged, slotKey } from '../../../core/doses/dose';
 import { backupPhone } from './backupPhone';
 import { actions, life, live } from './lives';
 
-const RUNS = { numRuns: Number(process.env.RUNS ?? 30) };
+// Shrinking replays whole lives, which takes minutes.
+const RUNS = { numRuns: Number(process.env.RUNS ?? 30), endOnFailure: true };
 
 async function phoneBeside({ clock }) {
   const phone = await backupPhone();
@@ -36,6 +37,8 @@ test('export then Replace restores every field, and the reminders', () =>
       await target.add({ name: 'Replaced' });
       await target.imports(await source.exported());
       expect(await target.records()).toEqual(await source.records());
+      source.reminders.state = 'granted';
+      await source.runtime.refresh();
       expect(target.pendingTimes()).toEqual(source.pendingTimes());
     }),
     RUNS,
