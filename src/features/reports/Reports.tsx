@@ -3,16 +3,17 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SESSION_TYPES, type SessionType } from '../../core/dialysis/session';
 import type { Period } from '../../core/reports';
-import type { Month } from '../../core/time';
+import { addMonths, monthOf, type Month } from '../../core/time';
 import { Loaded, Segments, space } from '../../design';
 import { useWording } from '../../i18n';
+import { useMoment } from '../../runtime';
 import { DAY_COUNTS, PeriodPicker } from './PeriodPicker';
 import { ReportBody } from './ReportBody';
 import { useReport } from './useReport';
 
 /** Reads a period before it is chosen, so that the switch takes one render. */
-function ReadAhead({ days, type }: { days: number; type: SessionType | null }): ReactNode {
-  useReport({ days }, type);
+function ReadAhead({ period, type }: { period: Period; type: SessionType | null }): ReactNode {
+  useReport(period, type);
   return null;
 }
 
@@ -37,6 +38,9 @@ export function Reports(): ReactNode {
   const query = useReport(period, type);
   const isCurrent = query.isSuccess && !query.isStale;
   const isPainted = useDeferredValue(isCurrent, false);
+  const { today } = useMoment();
+  const nextMonthAsked = 'month' in period ? addMonths(period.month, -1) : monthOf(today);
+  const likelyNext: Period[] = [...DAY_COUNTS.map((days) => ({ days })), { month: nextMonthAsked }];
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
 
@@ -61,7 +65,9 @@ export function Reports(): ReactNode {
         <Loaded query={query}>
           {(report) => <ReportBody report={report} onPickMonth={pickMonth} onReveal={reveal} />}
         </Loaded>
-        {isCurrent && isPainted && DAY_COUNTS.map((days) => <ReadAhead key={days} days={days} type={type} />)}
+        {isCurrent &&
+          isPainted &&
+          likelyNext.map((next, index) => <ReadAhead key={index} period={next} type={type} />)}
       </View>
     </ScrollView>
   );

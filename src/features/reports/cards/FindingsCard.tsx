@@ -6,7 +6,7 @@ import { Badge, Button, Card, CardHeading, Column, Divider, Row, Text } from '..
 import { ValueLink } from '../../../design/charts';
 import { useWording } from '../../../i18n';
 import { findingFact, findingTitle } from '../findings';
-import { openSession } from '../openSession';
+import { openSession } from '../../dialysis';
 import { startText } from '../words';
 
 const AT_FIRST = 3;

@@ -10,7 +10,7 @@ import {
   type Stop,
 } from '../../../design/charts';
 import { NO_VALUE, type Wording } from '../../../i18n';
-import { openSession } from '../openSession';
+import { openSession } from '../../dialysis';
 import { numberText, rangeText, startText } from '../words';
 
 export type SectionKey = 'completion' | 'pressure' | SessionType | 'weight' | 'wellness';
