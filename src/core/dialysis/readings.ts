@@ -1,6 +1,6 @@
 import { parseNumber } from '../numbers';
 import { DAY, type Instant } from '../time';
-import { sessionEnd, type Measurements, type Session } from './session';
+import { LOW_SYSTOLIC, sessionEnd, type Measurements, type Session } from './session';
 
 export const VOLUMES = ['fluidRemovedMl', 'fillMl', 'drainMl'] as const;
 export type Volume = (typeof VOLUMES)[number];
@@ -78,6 +78,6 @@ export function pressuresToReport(session: Session, saved: Session | null, now: 
     const [systolic, diastolic] = [session[top], session[bottom]];
     if (systolic === null || diastolic === null) return [];
     const isNew = systolic !== saved?.[top] || diastolic !== saved[bottom];
-    return isNew && (systolic >= 180 || diastolic >= 120 || systolic < 90) ? [{ systolic, diastolic }] : [];
+    return isNew && (systolic >= 180 || diastolic >= 120 || systolic < LOW_SYSTOLIC) ? [{ systolic, diastolic }] : [];
   });
 }

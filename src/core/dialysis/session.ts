@@ -9,6 +9,8 @@ export type SessionStatus = (typeof SESSION_STATUSES)[number];
 export const SESSION_SOURCES = ['manual', 'scan'] as const;
 export type SessionSource = (typeof SESSION_SOURCES)[number];
 
+export const LOW_SYSTOLIC = 90;
+
 export interface Measurements {
   bpPreSys: number | null;
   bpPreDia: number | null;

@@ -1,10 +1,11 @@
+import { LOW_SYSTOLIC } from '../dialysis/session';
 import type { Entry, Pressure } from './entries';
 
 /** Context for a talk with the care team, never personal targets. */
 export const REFERENCE = {
   before: { sys: 140, dia: 90 },
   after: { sys: 130, dia: 80 },
-  lowSystolic: 90,
+  lowSystolic: LOW_SYSTOLIC,
   removalRate: 13,
   gainPercent: 4,
 } as const;
