@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
+import { readFileSync, readdirSync } from 'node:fs';
 import { version } from './package.json';
-import { permissions } from './src/i18n/locales/en/settings.json';
+import { permissions } from './src/i18n/locales/en.json';
 
 const APP_ID = 'app.tidekeep';
 const SEA_BLUE = '#0369A1';
@@ -35,6 +36,16 @@ const UNUSED_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
+const LOCALES = `${__dirname}/src/i18n/locales`;
+const languages = readdirSync(LOCALES).map((file) => file.replace('.json', ''));
+
+function permissionTexts(language: string): { ios: Record<string, string> } {
+  const { camera, photos }: typeof permissions = JSON.parse(
+    readFileSync(`${LOCALES}/${language}.json`, 'utf8'),
+  ).permissions;
+  return { ios: { NSCameraUsageDescription: camera, NSPhotoLibraryUsageDescription: photos } };
+}
+
 const config: ExpoConfig = {
   name: 'Tidekeep',
   slug: 'tidekeep',
@@ -44,6 +55,9 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    languages.map((language) => [language === 'zh' ? 'zh-Hans' : language, permissionTexts(language)]),
+  ),
   ios: {
     bundleIdentifier: APP_ID,
     appStoreUrl: process.env.APP_STORE_URL,

@@ -3,5 +3,6 @@ module.exports = (api) => {
   return {
     presets: ['babel-preset-expo'],
     plugins: [['inline-import', { extensions: ['.sql'] }]],
+    env: { test: { plugins: ['dynamic-import-node'] } },
   };
 };

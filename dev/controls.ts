@@ -1,3 +1,4 @@
+import { router, type Href } from 'expo-router';
 import type { Settings } from '../src/core/settings';
 import { instantAt } from '../src/core/time';
 import type { Permission } from '../src/services/reminders/reminders';
@@ -24,6 +25,7 @@ export const controls = {
   /** `local` is "2027-01-07 08:00". */
   setClock: (local: string): Promise<void> =>
     outside(() => devClock.set(instantAt(local.slice(0, 10), local.slice(11), devClock.zone()))),
+  go: (href: Href): void => router.navigate(href),
   setZone: (zone: string): Promise<void> => outside(() => devClock.setZone(zone)),
   setPermission: (state: Permission): Promise<void> => outside(() => devReminders.setPermission(state)),
   async pendingReminders(): Promise<HeldReminder[]> {

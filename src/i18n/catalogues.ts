@@ -1,14 +1,5 @@
-import type { ResourceKey } from 'i18next';
 import type { Language } from '../core/languages';
-import assistant from './locales/en/assistant.json';
-import base from './locales/en/base.json';
-import dialysis from './locales/en/dialysis.json';
-import library from './locales/en/library.json';
-import reports from './locales/en/reports.json';
-import scan from './locales/en/scan.json';
-import settings from './locales/en/settings.json';
-
-const en = { ...base, ...dialysis, ...reports, ...settings, ...assistant, ...library, ...scan };
+import en from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,6 +7,26 @@ declare module 'i18next' {
   }
 }
 
-export async function loadCatalogue(_language: Language): Promise<ResourceKey> {
-  return en;
+/** The keys of the English source, less the plural form that some languages lack. */
+type Translated<Source> = {
+  [Key in keyof Source as Key extends `${string}_one` ? never : Key]: Translated<Source[Key]>;
+};
+type Catalogue = Translated<typeof en>;
+
+const TRANSLATIONS: Record<Exclude<Language, 'en'>, () => Promise<{ default: Catalogue }>> = {
+  vi: () => import('./locales/vi.json'),
+  es: () => import('./locales/es.json'),
+  fr: () => import('./locales/fr.json'),
+  de: () => import('./locales/de.json'),
+  pt: () => import('./locales/pt.json'),
+  zh: () => import('./locales/zh.json'),
+  ja: () => import('./locales/ja.json'),
+  ko: () => import('./locales/ko.json'),
+  id: () => import('./locales/id.json'),
+  ar: () => import('./locales/ar.json'),
+  th: () => import('./locales/th.json'),
+};
+
+export async function loadCatalogue(language: Language): Promise<Catalogue> {
+  return language === 'en' ? en : (await TRANSLATIONS[language]()).default;
 }

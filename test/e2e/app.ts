@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 
 /** A Thursday, in the browser's zone. */
@@ -32,6 +33,16 @@ export function appOn(page: Page) {
     },
     setClock: (at: string) => page.evaluate((local) => dev.setClock(local), at),
     reminders: () => page.evaluate(() => dev.pendingReminders()),
+    go: (href: Parameters<typeof dev.go>[0]) => page.evaluate(`dev.go(${JSON.stringify(href)})`),
+    /** What axe finds against WCAG AA, once nothing is fading in. */
+    async accessFaults() {
+      await page.evaluate(() => Promise.allSettled(document.getAnimations().map(({ finished }) => finished)));
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+        .analyze();
+      return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+    },
     async goOffline() {
       await page.evaluate(() => dev.keepBundleAtHand());
       await page.context().setOffline(true);

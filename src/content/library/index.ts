@@ -1,18 +1,27 @@
 import type { Language } from '../../core/languages';
+import de from './de.jsonc';
 import en from './en.jsonc';
+import es from './es.jsonc';
+import fr from './fr.jsonc';
+import id from './id.jsonc';
+import ja from './ja.jsonc';
+import ko from './ko.jsonc';
+import pt from './pt.jsonc';
+import vi from './vi.jsonc';
+import zh from './zh.jsonc';
 
 /** The asset that holds the `LibraryWords` of each language. */
 export const LIBRARY_WORDS: Record<Language, number> = {
   ar: en,
-  de: en,
+  de,
   en,
-  es: en,
-  fr: en,
-  id: en,
-  ja: en,
-  ko: en,
-  pt: en,
+  es,
+  fr,
+  id,
+  ja,
+  ko,
+  pt,
   th: en,
-  vi: en,
-  zh: en,
+  vi,
+  zh,
 };
