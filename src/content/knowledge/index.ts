@@ -1,4 +1,5 @@
 import type { Language } from '../../core/languages';
+import ar from './ar.jsonc';
 import de from './de.jsonc';
 import en from './en.jsonc';
 import es from './es.jsonc';
@@ -7,8 +8,9 @@ import id from './id.jsonc';
 import ja from './ja.jsonc';
 import ko from './ko.jsonc';
 import pt from './pt.jsonc';
+import th from './th.jsonc';
 import vi from './vi.jsonc';
 import zh from './zh.jsonc';
 
 /** The asset that holds the `Knowledge` of each language. */
-export const KNOWLEDGE: Record<Language, number> = { ar: en, de, en, es, fr, id, ja, ko, pt, th: en, vi, zh };
+export const KNOWLEDGE: Record<Language, number> = { ar, de, en, es, fr, id, ja, ko, pt, th, vi, zh };
