@@ -63,9 +63,6 @@ test('check 10: offline, a Spanish prescription is detected and fills the draft'
   await expect(app.field('Time 2')).toHaveValue(/8:00\sPM/);
   await app.tap('Save');
 
-  await app.tap('Done');
-  await expect(app.sheet()).toContainText('1 draft has not been saved.');
-  await app.tap('Cancel');
   await app.tap('Review draft, Amlodipino');
   await app.tap('Save');
   await app.tap('Done');
@@ -112,7 +109,14 @@ test('a number from an Arabic line is offered, and fills its field only when acc
   await expect(app.field('Time 2')).toHaveValue(/8:00\sPM/);
   await expect(app.field('Notes')).toHaveValue('With food');
   await app.tap('Back');
-  await expect(app.sheet()).toContainText('Discard your changes?');
+  await app.tap('Keep editing');
+  await app.tap('Save');
+
+  await app.tap('Done');
+  await expect(app.sheet()).toContainText('1 draft has not been saved.');
+  await app.tap('Discard');
+  await expect(app.button(/^Metformin 500 mg/)).toBeVisible();
+  await expect(app.text(/Amlodipine/)).toHaveCount(0);
 });
 
 test('after a cancelled reading, what is not printed stays blank and earlier typing is kept', async ({

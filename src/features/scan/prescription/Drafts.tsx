@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import Check from 'lucide-react-native/icons/check';
 import Languages from 'lucide-react-native/icons/languages';
 import ScanText from 'lucide-react-native/icons/scan-text';
@@ -44,11 +45,14 @@ export function Drafts({ photo, prescription: { drugs, language, detected }, onL
   const { t } = useWording();
   const { scan, saved } = usePrescriptionScan();
   const { announce } = useNotices();
+  const navigation = useNavigation();
   const [asking, setAsking] = useState<{ go(): void } | null>(null);
   const unsaved = drugs.filter((drug) => !saved.includes(drug)).length;
   const isBegun = unsaved < drugs.length;
   // Someone who has saved some of the drafts may believe that all are in.
-  const askFirst = (go: () => void) => () => (isBegun && unsaved > 0 ? setAsking({ go }) : go());
+  const isHalfDone = isBegun && unsaved > 0;
+  usePreventRemove(isHalfDone, ({ data }) => setAsking({ go: () => navigation.dispatch(data.action) }));
+  const scanAgain = (): void => (isHalfDone ? setAsking({ go: scan.reset }) : scan.reset());
 
   const found = t('scan.prescription.found', { count: drugs.length });
   useEffect(() => announce(found), [announce, found]);
@@ -56,15 +60,9 @@ export function Drafts({ photo, prescription: { drugs, language, detected }, onL
   return (
     <Page
       title={t('scan.prescription.title')}
-      onBack={askFirst(onLeave)}
+      onBack={onLeave}
       footer={
-        isBegun && (
-          <Button
-            kind={unsaved ? 'tinted' : 'primary'}
-            label={t('common.done')}
-            onPress={askFirst(onLeave)}
-          />
-        )
+        isBegun && <Button kind={unsaved ? 'tinted' : 'primary'} label={t('common.done')} onPress={onLeave} />
       }
     >
       <Card>
@@ -83,7 +81,7 @@ export function Drafts({ photo, prescription: { drugs, language, detected }, onL
       {drugs.map((drug, index) => (
         <DraftCard key={index} drug={drug} index={index} saved={saved.includes(drug)} />
       ))}
-      <Button kind="plain" icon={ScanText} label={t('scan.again')} onPress={askFirst(scan.reset)} />
+      <Button kind="plain" icon={ScanText} label={t('scan.again')} onPress={scanAgain} />
       {asking && (
         <ConfirmSheet
           danger
