@@ -1,4 +1,5 @@
 import type { Language } from '../../core/languages';
+import ar from './ar.jsonc';
 import de from './de.jsonc';
 import en from './en.jsonc';
 import es from './es.jsonc';
@@ -7,12 +8,13 @@ import id from './id.jsonc';
 import ja from './ja.jsonc';
 import ko from './ko.jsonc';
 import pt from './pt.jsonc';
+import th from './th.jsonc';
 import vi from './vi.jsonc';
 import zh from './zh.jsonc';
 
 /** The asset that holds the `LibraryWords` of each language. */
 export const LIBRARY_WORDS: Record<Language, number> = {
-  ar: en,
+  ar,
   de,
   en,
   es,
@@ -21,7 +23,7 @@ export const LIBRARY_WORDS: Record<Language, number> = {
   ja,
   ko,
   pt,
-  th: en,
+  th,
   vi,
   zh,
 };
