@@ -2,6 +2,7 @@ import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { notificationIdOf } from '../../core/reminders/reminder';
+import { permissionOf } from './permissionOf';
 import {
   BUTTON_SETS,
   DENIED,
@@ -17,10 +18,15 @@ const ANDROID_14 = 34;
 // Android drops a date that has just passed, and iOS refuses it.
 const MARGIN_MS = 2000;
 
+/** Android lets a person switch off one channel, and still reports the app's notifications as allowed. */
+async function channelOff(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 async function permission(): Promise<Permission> {
-  const { granted, status } = await Notifications.getPermissionsAsync();
-  if (granted) return 'granted';
-  return status === Notifications.PermissionStatus.UNDETERMINED ? 'notAsked' : 'denied';
+  return permissionOf(await Notifications.getPermissionsAsync(), await channelOff());
 }
 
 export function toReminderResponse({
