@@ -7,6 +7,7 @@ export function testConnection(bytes?: Buffer) {
     sqlite,
     beforeQuery: (_sql) => {},
     async script(sql) {
+      connection.beforeQuery(sql);
       sqlite.exec(sql);
     },
     async query(sql, values) {

@@ -16,7 +16,11 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   await connection.script('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
   await migrate(connection);
 
-  const db = drizzle(async (sql, values) => ({ rows: await connection.query(sql, values) }));
+  const db = drizzle(async (sql, values, method) => {
+    if (method !== 'run' || values.length > 0) return { rows: await connection.query(sql, values) };
+    await connection.script(sql);
+    return { rows: [] };
+  });
   const enqueue = createQueue();
   return {
     read: (work) => enqueue(() => work(db)),

@@ -38,7 +38,8 @@ export async function answerDoses(
     db,
     after.filter((medication) => !before.includes(medication)),
   );
-  await updateDoses(db, after, moment);
+  // Changing a log can change which doses are still due. Logging a pending dose cannot.
+  if (doses.some(({ status }) => status !== 'pending')) await updateDoses(db, after, moment);
 }
 
 /** Takes or skips doses. One that is already logged stays as it is. */

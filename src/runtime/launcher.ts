@@ -22,14 +22,17 @@ export function createLauncher(services: Services): Launcher {
     return createRuntime(services, database, preferences);
   }
 
+  function start(): Promise<Runtime> {
+    running ??= launch();
+    running.catch(() => (running = null));
+    return running;
+  }
+
+  // The database opens while React is still loading.
+  void start();
+
   return {
-    start() {
-      running ??= launch().catch((error: unknown) => {
-        running = null;
-        throw error;
-      });
-      return running;
-    },
+    start,
     wording: () =>
       loadPreferences(services).then(
         ({ wording }) => wording.get(),

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, notifyManager } from '@tanstack/react-query';
 import { notificationIdOf, type Reminder } from '../core/reminders/reminder';
 import type { Settings } from '../core/settings';
 import { momentAt, type Moment } from '../core/time';
@@ -43,6 +43,7 @@ export async function createRuntime(
   const moment = observable(current());
   const opened = observable<Reminder | null>(null);
   const reminders = createReminderKeeper(database, services, preferences);
+  notifyManager.setScheduler(queueMicrotask);
   const queries = new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },
@@ -57,7 +58,7 @@ export async function createRuntime(
 
   async function write<Result>(work: Work<Result>): Promise<Result> {
     // A reminder's button can wake an app that has slept for weeks.
-    if (current().today !== moment.get().today) await keepTime();
+    if (current().today !== moment.get().today) await keepTime().then(requery);
     const result = await database.transact((db) => work(db, current()));
     await requery();
     void reminders.rebuild();
