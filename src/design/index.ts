@@ -1,6 +1,7 @@
 export { useArrows } from './components/arrows';
 export { Badge } from './components/Badge';
 export { Banner } from './components/Banner';
+export { BelowFold } from './components/BelowFold';
 export { Button, IconButton } from './components/Button';
 export { Card, CardHeading, TapCard } from './components/Card';
 export { Chip, Choices, Segments, type Option } from './components/Choices';
@@ -19,7 +20,7 @@ export { EmptyNotice, Loaded } from './components/States';
 export { Tap } from './components/Tap';
 export { Text } from './components/Text';
 export { Checkbox, Toggle } from './components/Toggle';
-export { WeekdayHeader } from './components/WeekdayHeader';
+export { WeekGrid } from './components/WeekGrid';
 export { FormChoices, FormSelect, FormToggle, FormWeekdays } from './forms/choiceFields';
 export { FormDate, FormNumber, FormText, FormTime } from './forms/typedFields';
 export { Labelled } from './forms/Labelled';

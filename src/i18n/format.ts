@@ -32,6 +32,7 @@ export interface Format {
   percent(value: number | null): string;
   pressure(systolic: number, diastolic: number): string;
   date(date: LocalDate, style?: keyof typeof DATE_STYLES): string;
+  dayOfMonth(date: LocalDate): string;
   month(month: Month, style?: 'long' | 'short'): string;
   weekday(isoWeekday: number, style?: 'long' | 'short' | 'narrow'): string;
   time(time: ClockTime): string;
@@ -91,6 +92,7 @@ export function createFormat(language: Language, device: DeviceLocale): Format {
     percent: (value) => (value === null ? NO_VALUE : numbers({ style: 'percent' }).format(value / 100)),
     pressure: (systolic, diastolic) => leftToRight(`${number(systolic, 0)}/${number(diastolic, 0)}`),
     date: (date, style = 'medium') => dates(DATE_STYLES[style]).format(new Date(date)),
+    dayOfMonth: (date) => number(Number(date.slice(8))),
     month: (month, style = 'long') =>
       dates({ month: style, year: style === 'long' ? 'numeric' : undefined }).format(new Date(`${month}-01`)),
     weekday: (isoWeekday, style = 'short') =>

@@ -78,6 +78,8 @@ export function pressuresToReport(session: Session, saved: Session | null, now: 
     const [systolic, diastolic] = [session[top], session[bottom]];
     if (systolic === null || diastolic === null) return [];
     const isNew = systolic !== saved?.[top] || diastolic !== saved[bottom];
-    return isNew && (systolic >= 180 || diastolic >= 120 || systolic < LOW_SYSTOLIC) ? [{ systolic, diastolic }] : [];
+    return isNew && (systolic >= 180 || diastolic >= 120 || systolic < LOW_SYSTOLIC)
+      ? [{ systolic, diastolic }]
+      : [];
   });
 }

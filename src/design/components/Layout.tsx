@@ -48,7 +48,8 @@ export function Divider(): ReactNode {
 export function Direction({ ltr, style, ...rest }: ViewProps & { ltr?: boolean }): ReactNode {
   const { rtl, language } = useWording();
   const direction = rtl && !ltr ? 'rtl' : 'ltr';
-  if (Platform.OS === 'web') return <View {...rest} {...{ dir: direction, lang: ltr ? undefined : language }} style={style} />;
+  if (Platform.OS === 'web')
+    return <View {...rest} {...{ dir: direction, lang: ltr ? undefined : language }} style={style} />;
   return <View {...rest} style={[{ direction }, style]} />;
 }
 

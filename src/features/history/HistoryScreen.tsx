@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { monthOf, type LocalDate, type Month } from '../../core/time';
-import { Card, MonthStepper, Page } from '../../design';
+import { BelowFold, Card, MonthStepper, Page } from '../../design';
 import { useWording } from '../../i18n';
 import { useBackUnlessTab, useMoment } from '../../runtime';
 import { AdherenceCard } from './AdherenceCard';
@@ -20,8 +20,10 @@ export function HistoryScreen(): ReactNode {
         <MonthStepper month={month} onChange={setTurnedTo} />
         <DoseCalendar month={month} selected={date} onSelect={setPicked} />
       </Card>
-      <DayLog date={date} />
-      <AdherenceCard />
+      <BelowFold>
+        <DayLog date={date} />
+        <AdherenceCard />
+      </BelowFold>
     </Page>
   );
 }

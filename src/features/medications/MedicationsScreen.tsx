@@ -2,7 +2,17 @@ import { router } from 'expo-router';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
 import type { Course } from '../../core/doses/course';
-import { Divider, EmptyNotice, Loaded, Page, TapCard, themed, useArrows, useColors } from '../../design';
+import {
+  BelowFold,
+  Divider,
+  EmptyNotice,
+  Loaded,
+  Page,
+  TapCard,
+  themed,
+  useArrows,
+  useColors,
+} from '../../design';
 import { medicationTitle, scheduleText, useWording } from '../../i18n';
 import { useCourses, useMoment } from '../../runtime';
 import { AddMedicationButton } from './AddMedicationButton';
@@ -48,7 +58,11 @@ export function MedicationsScreen(): ReactNode {
       <Loaded query={query}>
         {(courses) =>
           courses.length > 0 ? (
-            courses.map((course) => <MedicationCard key={course.medication.id} course={course} />)
+            courses.map((course, index) => (
+              <BelowFold key={course.medication.id} when={index > 3}>
+                <MedicationCard course={course} />
+              </BelowFold>
+            ))
           ) : (
             <EmptyNotice icon={Pill} title={t('medication.emptyTitle')} body={t('medication.emptyBody')}>
               <AddMedicationButton />

@@ -4,7 +4,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useCallback, useState, type ReactNode } from 'react';
 import { isSettled, type AgendaSlot } from '../../core/doses/agenda';
 import { sum } from '../../core/lists';
-import { Button, Card, CardHeading } from '../../design';
+import { BelowFold, Button, Card, CardHeading } from '../../design';
 import { useWording } from '../../i18n';
 import { useMoment, useRuntime } from '../../runtime';
 import { TimeSlot } from './TimeSlot';
@@ -23,8 +23,10 @@ export function Agenda({ slots }: { slots: AgendaSlot[] }): ReactNode {
   const allDone = open.length === 0;
   return (
     <>
-      {open.map((slot) => (
-        <TimeSlot key={slot.at} {...slot} />
+      {open.map((slot, index) => (
+        <BelowFold key={slot.at} when={index > 0}>
+          <TimeSlot {...slot} />
+        </BelowFold>
       ))}
       {settled.length > 0 && (
         <Card>

@@ -3,7 +3,7 @@ import { useForm, useFormState } from 'react-hook-form';
 import type { Medication, MedicationInput } from '../../../core/medications/medication';
 import { medicationSchema } from '../../../core/medications/schema';
 import { addMedication, editMedication } from '../../../db/medicationChanges';
-import { Button, LeaveGuard, Page, typedResolver, useNotices } from '../../../design';
+import { BelowFold, Button, LeaveGuard, Page, typedResolver, useNotices } from '../../../design';
 import { useWording } from '../../../i18n';
 import { goBack, useMoment, useRuntime, useSettings, useWrite } from '../../../runtime';
 import { ExtrasCards } from './ExtrasCards';
@@ -72,8 +72,10 @@ export function MedicationEditor({
     >
       {above?.(form, fillIn)}
       <MedicineCard form={form} />
-      <ScheduleCard form={form} saved={medication} />
-      <ExtrasCards form={form} />
+      <BelowFold>
+        <ScheduleCard form={form} saved={medication} />
+        <ExtrasCards form={form} />
+      </BelowFold>
       <LeaveGuard dirty={isDirty} saved={saved} onSaved={onSaved} />
     </Page>
   );

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { chunks, range } from '../../../core/lists';
+import { range } from '../../../core/lists';
 import { sameTiming } from '../../../core/medications/changes';
 import type { Schedule } from '../../../core/medications/medication';
 import { doseTimes } from '../../../core/medications/schedule';
 import { scheduleSchema } from '../../../core/medications/schema';
-import { addDays, datesIn, weekdayOf, type LocalDate } from '../../../core/time';
-import { Column, Row, Text, WeekdayHeader, createReader, space, themed } from '../../../design';
+import { addDays, weekdayOf, type LocalDate } from '../../../core/time';
+import { Column, Row, Text, WeekGrid, createReader, space, themed } from '../../../design';
 import { scheduleSpanText, scheduleText, useWording, whenText } from '../../../i18n';
 import { useMoment } from '../../../runtime';
 import { readSchedule, type MedicationForm, type MedicationValues } from './values';
@@ -19,39 +19,32 @@ function DayGrid({ schedule, from }: { schedule: Schedule; from: LocalDate }): R
   const { t, format } = useWording();
   const styles = useStyles();
   const { zone } = useMoment();
-  const first = addDays(from, -format.week.indexOf(weekdayOf(from)));
-  const to = addDays(first, WEEKS * 7 - 1);
+  const to = addDays(from, WEEKS * 7 - 1 - format.week.indexOf(weekdayOf(from)));
   const doseDays = new Set([...doseTimes(schedule, { from, to }, zone)].map(({ localDate }) => localDate));
   return (
-    <Column gap="xs">
-      <WeekdayHeader />
-      {chunks(datesIn({ from: first, to }), 7).map((week) => (
-        <Row key={week[0]} gap="xs">
-          {week.map((date) => {
-            if (date < from) return <View key={date} style={styles.day} />;
-            const on = doseDays.has(date);
-            return (
-              <View
-                key={date}
-                accessible
-                role="img"
-                aria-label={t(on ? 'editor.doseDay' : 'editor.offDay', { date: format.date(date, 'long') })}
-                style={[styles.day, on ? styles.on : styles.off]}
-              >
-                <Text
-                  size="caption"
-                  weight={on ? 'bold' : 'regular'}
-                  color={on ? 'onAccent' : 'muted'}
-                  maxFontSizeMultiplier={1.4}
-                >
-                  {format.number(Number(date.slice(8)))}
-                </Text>
-              </View>
-            );
-          })}
-        </Row>
-      ))}
-    </Column>
+    <WeekGrid dates={{ from, to }}>
+      {(date) => {
+        const on = doseDays.has(date);
+        return (
+          <View
+            key={date}
+            accessible
+            role="img"
+            aria-label={t(on ? 'editor.doseDay' : 'editor.offDay', { date: format.date(date, 'long') })}
+            style={[styles.day, on ? styles.on : styles.off]}
+          >
+            <Text
+              size="caption"
+              weight={on ? 'bold' : 'regular'}
+              color={on ? 'onAccent' : 'muted'}
+              maxFontSizeMultiplier={1.4}
+            >
+              {format.dayOfMonth(date)}
+            </Text>
+          </View>
+        );
+      }}
+    </WeekGrid>
   );
 }
 
@@ -109,7 +102,6 @@ export function SchedulePreview({
 const useStyles = themed((colors) => ({
   preview: { padding: space.md, borderRadius: 18, backgroundColor: colors.page },
   day: {
-    flex: 1,
     minHeight: 32,
     alignItems: 'center',
     justifyContent: 'center',
