@@ -49,6 +49,12 @@ export function isolated(text: string): string {
   return `${/^[\u2066-\u2068]/.test(text) ? '\u2067' : '\u2068'}${text}\u2069`;
 }
 
+/** Halves go away from zero, and there is no −0. Left to Intl, an iPhone would round them to even. */
+function rounded(value: number, digits: number): number {
+  const scaled = Math.round(Number((Math.abs(value) * 10 ** digits).toPrecision(12)));
+  return (Math.sign(value) * scaled) / 10 ** digits || 0;
+}
+
 /** Building an Intl formatter is slow, so each is built once. */
 function cached<Options, Formatter>(build: (options: Options) => Formatter): (options: Options) => Formatter {
   const built = new Map<string, Formatter>();
@@ -75,7 +81,7 @@ export function createFormat(language: Language, device: DeviceLocale): Format {
   );
   const number = (value: number, digits?: number): string =>
     numbers({ minimumFractionDigits: digits ?? 0, maximumFractionDigits: digits ?? 8 }).format(
-      Number(value.toFixed(digits ?? 8)) === 0 ? 0 : value,
+      digits === undefined ? value : rounded(value, digits),
     );
   const leftToRight = (text: string): string => (language === 'ar' ? `\u2066${text}\u2069` : text);
 

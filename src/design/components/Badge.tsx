@@ -18,7 +18,7 @@ export function Badge({
   const colors = useColors();
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
-      {Icon && <Icon size={14} color={colors[tone]} strokeWidth={2.6} />}
+      {Icon && <Icon size={14} color={colors[tone]} strokeWidth={2.6} style={styles.icon} />}
       <Text size="caption" weight="bold" color={tone}>
         {label}
       </Text>
@@ -27,6 +27,7 @@ export function Badge({
 }
 
 const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
   badge: {
     flexShrink: 1,
     maxWidth: '100%',

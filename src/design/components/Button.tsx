@@ -41,7 +41,7 @@ export function Button({
       label={spoken ?? label}
       style={[styles.pill, compact ? styles.compact : styles.full, styles[kind], grow && styles.grow, style]}
     >
-      {Icon && <Icon size={18} color={colors[INK[kind]]} strokeWidth={2.4} />}
+      {Icon && <Icon size={18} color={colors[INK[kind]]} strokeWidth={2.4} style={styles.icon} />}
       <Text size={compact ? 'caption' : 'body'} weight="bold" color={INK[kind]} center>
         {label}
       </Text>
@@ -76,6 +76,7 @@ const useStyles = themed((colors) => ({
   full: { minHeight: 50, paddingHorizontal: space.lg, paddingVertical: space.sm },
   compact: { minWidth: TARGET, paddingHorizontal: 14, paddingVertical: space.xs },
   round: { width: TARGET, height: TARGET },
+  icon: { flexShrink: 0 },
   grow: { flexGrow: 1 },
   primary: { backgroundColor: colors.accent },
   tinted: { backgroundColor: colors.accentTint },

@@ -69,7 +69,7 @@ export function Choices<Value>({
 export function Segments<Value>({ label, options, value, onChange }: ChoicesProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <Row gap="none" align="stretch" role="radiogroup" aria-label={label} style={styles.bar}>
+    <Row wrap gap="none" align="stretch" role="radiogroup" aria-label={label} style={styles.bar}>
       {options.map((option) => {
         const selected = option.value === value;
         return (

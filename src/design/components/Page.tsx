@@ -38,7 +38,11 @@ export function Page({
   const { Back } = useArrows();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={[styles.page, { paddingTop: top }]}
+    >
       <Row style={styles.header}>
         {onBack && <IconButton icon={Back} label={t('common.back')} onPress={onBack} />}
         <Column gap="none" fill>

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '../../i18n';
 import { themed } from '../theme';
 import { MAX_SHEET_WIDTH, corner, space } from '../tokens';
@@ -16,8 +16,7 @@ interface Props {
   onClose(): void;
 }
 
-/** A bottom sheet. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: PropsWithChildren<Props>): ReactNode {
+function Panel({ title, onClose, children }: PropsWithChildren<Props>): ReactNode {
   const { t } = useWording();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -49,6 +48,14 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<Props>): R
         </KeyboardAvoidingView>
         <NoticeOutlet failuresOnly />
       </Direction>
+  );
+}
+
+/** A bottom sheet. It is open for as long as it is rendered. It covers the tab bar, so it has its own safe area. */
+export function Sheet(props: PropsWithChildren<Props>): ReactNode {
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={props.title} onRequestClose={props.onClose}>
+      <SafeAreaProvider><Panel {...props} /></SafeAreaProvider>
     </Modal>
   );
 }

@@ -1,7 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column } from '../components/Layout';
 import { Text } from '../components/Text';
+
+const HALF_WIDTH = 116;
 
 export interface LabelledProps {
   label: string;
@@ -19,8 +21,9 @@ export function Labelled({
   half,
   children,
 }: PropsWithChildren<LabelledProps>): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Column style={[styles.field, half && styles.half]}>
+    <Column style={[styles.field, half && [styles.half, { flexBasis: HALF_WIDTH * fontScale }]]}>
       <Text size="caption" weight="semibold" color="muted">
         {label}
       </Text>
@@ -39,4 +42,4 @@ export function Labelled({
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 }, half: { flexGrow: 1, flexShrink: 1, flexBasis: 116 } });
+const styles = StyleSheet.create({ field: { gap: 6 }, half: { flexGrow: 1, flexShrink: 1 } });

@@ -8,7 +8,7 @@ import { MODE_TABS, useSettings } from '../../runtime';
 import { TABS, type TabName } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useWording();
+  const { t, rtl } = useWording();
   const styles = useStyles();
   const colors = useColors();
   const still = useReducedMotion();
@@ -21,8 +21,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         style={[
           styles.slider,
           {
-            insetInlineStart: `${names.indexOf(active) * 20}%`,
-            transitionProperty: 'insetInlineStart',
+            transform: [{ translateX: `${(rtl ? -100 : 100) * names.indexOf(active)}%` }],
+            transitionProperty: 'transform',
             transitionDuration: still ? 0 : 180,
           },
         ]}
@@ -65,7 +65,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
 const useStyles = themed((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.hairline },
-  slider: { position: 'absolute', top: space.sm, width: '20%', alignItems: 'center' },
+  slider: { position: 'absolute', top: space.sm, start: 0, width: '20%', alignItems: 'center' },
   pill: { width: 54, height: 30, borderRadius: corner.pill, backgroundColor: colors.accentTint },
   tab: { flex: 1, alignItems: 'center', gap: 6, paddingTop: 12, paddingBottom: space.sm },
   // A long label may borrow its neighbours' margins.

@@ -38,7 +38,8 @@ function connectionTo(database: SQLiteDatabase): SqlConnection {
 }
 
 export const phoneStorage: Storage = {
-  connect: () => openDatabaseAsync(DATABASE_FILE).then(connectionTo),
+  // On Android a shared connection closes when the handle of an earlier, failed start is collected.
+  connect: () => openDatabaseAsync(DATABASE_FILE, { useNewConnection: true }).then(connectionTo),
   readSettings: () => AsyncStorage.getItem(SETTINGS_KEY),
   writeSettings: (json) => AsyncStorage.setItem(SETTINGS_KEY, json),
 };

@@ -64,3 +64,13 @@ test.each([
 test('the week starts on the region’s first day', () => {
   expect(['en-US', 'en-GB', 'ar-EG', 'vi-VN'].map((tag) => formatFor(tag).week[0])).toEqual([7, 1, 6, 1]);
 });
+
+test('halves round away from zero, and an amount is never rounded', () => {
+  const { number } = formatFor('en-US');
+  expect([number(132.5, 0), number(1.005, 2), number(-0.04, 1), number(0.125)]).toEqual([
+    '133',
+    '1.01',
+    '0.0',
+    '0.125',
+  ]);
+});
