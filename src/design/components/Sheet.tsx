@@ -21,41 +21,42 @@ function Panel({ title, onClose, children }: PropsWithChildren<Props>): ReactNod
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <Direction style={styles.scrim}>
-        <KeyboardAvoidingView behavior="padding" style={[styles.dock, { paddingTop: top + space.lg }]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <FadeIn style={styles.sheet}>
-            <Row spread style={styles.top}>
-              <Text role="heading" size="title">
-                {title}
-              </Text>
-              <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-            </Row>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.body, { paddingBottom: bottom + space.lg }]}
-            >
-              {children}
-            </ScrollView>
-          </FadeIn>
-        </KeyboardAvoidingView>
-        <NoticeOutlet failuresOnly />
-      </Direction>
+    <Direction style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.dock, { paddingTop: top + space.lg }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <FadeIn style={styles.sheet}>
+          <Row spread style={styles.top}>
+            <Text role="heading" size="title">
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.body, { paddingBottom: bottom + space.lg }]}
+          >
+            {children}
+          </ScrollView>
+        </FadeIn>
+      </KeyboardAvoidingView>
+      <NoticeOutlet failuresOnly />
+    </Direction>
   );
 }
 
 /** A bottom sheet. It is open for as long as it is rendered. It covers the tab bar, so it has its own safe area. */
 export function Sheet(props: PropsWithChildren<Props>): ReactNode {
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={props.title} onRequestClose={props.onClose}>
-      <SafeAreaProvider><Panel {...props} /></SafeAreaProvider>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <SafeAreaProvider>
+        <Panel {...props} />
+      </SafeAreaProvider>
     </Modal>
   );
 }
