@@ -1,4 +1,4 @@
-import { asLunch } from './timesOfDay';
+import { asLunch, asMorning } from './timesOfDay';
 import { DAY_HOURS, has, is, type Token, touches } from './tokens';
 
 /** The heading of a table column that holds bare numbers. */
@@ -13,6 +13,7 @@ function asColumn(token: Token, index: number, tokens: Token[]): Column[] {
   if (is(token, 'times') && [next, afterNext].some((other) => other?.scale === 'day'))
     return [{ ...token, kind: 'countColumn' }];
   if (is(token, 'lunchOrMeal')) return [asLunch(token)];
+  if (is(token, 'fasting')) return [asMorning(token)];
   const standsAlone = is(before, 'gap') && (!next || is(next, 'gap'));
   if (standsAlone && (is(token, 'for') || token.scale === 'day')) return [{ ...token, kind: 'daysColumn' }];
   return isPart(token) || is(token, 'amountColumn', 'countColumn', 'daysColumn', 'quantity') ? [token] : [];

@@ -6,7 +6,7 @@ import { QUANTITY_RULES } from './quantities';
 import { applyRules, recast } from './rewrite';
 import { rhythmRules } from './rhythm';
 import { SLOT_RULES, timesByAmount } from './shorthand';
-import { TIME_OF_DAY_RULES } from './timesOfDay';
+import { fastingAsMorning, TIME_OF_DAY_RULES } from './timesOfDay';
 import { has, is, splitAfter, type Token } from './tokens';
 import { shortDayLists, weekdayRanges } from './weekdays';
 
@@ -74,6 +74,7 @@ export function directionsOf({ lines, context, columns }: Entry, lexicon: Lexico
     ...SLOT_RULES,
     timesByAmount(lexicon),
     ...QUANTITY_RULES,
+    fastingAsMorning,
     misreadNonDailyWords(lexicon),
     ...rhythmRules(lexicon),
     ...TIME_OF_DAY_RULES,

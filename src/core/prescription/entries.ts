@@ -3,6 +3,7 @@ import {
   asDoubts,
   givesDirections,
   givesTiming,
+  isAboutMonitoring,
   isBesideThePoint,
   isHeading,
   isPageFurniture,
@@ -17,7 +18,7 @@ import {
   type PrintedStrength,
   withoutStrength,
 } from './mentions';
-import { has, is, type Token } from './tokens';
+import { has, is, splitAfter, type Token } from './tokens';
 
 /** A drug with everything that the page says about it. */
 export interface Entry {
@@ -54,6 +55,19 @@ function isRuledOut({ before, after }: Mention): boolean {
   return (stopped >= 0 && !isAdvice) || (rulesOut(after) && !givesDirections(after) && !has(after, 'number'));
 }
 
+const spelling = (tokens: Token[] = []): string => tokens.map(({ key }) => key).join('');
+
+/** Some pages list the drugs first, and name each again with its directions. */
+function listedEarlier(entries: Entry[], { name, strength }: Mention): Entry | undefined {
+  const [listed, other] = entries.filter(
+    (entry) =>
+      entry.name[0]?.key === name[0]?.key &&
+      spelling(entry.name) === spelling(name) &&
+      (!strength || spelling(strength.tokens) === spelling(entry.strength?.tokens)),
+  );
+  return listed && !other && ![...listed.context, ...listed.lines].some(givesDirections) ? listed : undefined;
+}
+
 function addMentions(page: Page, tokens: Token[], mentions: Mention[]): void {
   for (const mention of mentions) {
     const { name, strength, before, after } = mention;
@@ -67,10 +81,16 @@ function addMentions(page: Page, tokens: Token[], mentions: Mention[]): void {
       columns: page.columns,
       isNumbered: isNumbered(tokens),
     };
-    page.open = isRuledOut(mention) || rulesOut(page.heading) ? null : entry;
-    if (page.open) page.entries.push(entry);
-    // "Allergies: A 5 mg, B 10 mg" rules out the whole list.
-    else if (rulesOut(before) && has(before, 'colon')) return;
+    if (isRuledOut(mention) || rulesOut(page.heading)) {
+      page.open = null;
+      // "Allergies: A 5 mg, B 10 mg" rules out the whole list.
+      if (rulesOut(before) && has(before, 'colon')) return;
+      continue;
+    }
+    const listed = listedEarlier(page.entries, mention);
+    if (listed) Object.assign(listed, { context: entry.context, lines: [...listed.lines, after] });
+    else page.entries.push(entry);
+    page.open = listed ?? entry;
   }
 }
 
@@ -93,7 +113,12 @@ function addOtherLine(page: Page, tokens: Token[], isAboveDrug: boolean): void {
   } else if (isBesideThePoint(tokens)) {
     return;
   } else if (open) {
-    addDirections(open, isComplete && isProse(tokens) ? asDoubts(tokens) : tokens);
+    const own = open.lines.some(givesTiming)
+      ? splitAfter(tokens, 'end', 'comma')
+          .filter((clause) => !isAboutMonitoring(clause))
+          .flat()
+      : tokens;
+    addDirections(open, isComplete && isProse(tokens) ? asDoubts(own) : own);
   } else if (
     page.entries.length === 0 &&
     (page.above.length > 0 || (givesDirections(tokens) && has(tokens, 'verb', 'times', 'form')))

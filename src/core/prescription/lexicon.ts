@@ -33,7 +33,14 @@ function withPrefixes(bare: Vocabulary, prefixes: string[]): Vocabulary {
   return vocabulary;
 }
 
-function buildVocabulary({ phrases, numbers = {}, weekdays = [], prefixes }: WordList): Vocabulary {
+function buildVocabulary({
+  phrases,
+  numbers = {},
+  days = {},
+  weekdays = [],
+  dayEndings = '',
+  prefixes,
+}: WordList): Vocabulary {
   const vocabulary: Vocabulary = new Map();
   const listed: Partial<Record<string, string>> = phrases;
   const add = (entry: string | undefined, meanings: Meaning[]): void => {
@@ -44,7 +51,16 @@ function buildVocabulary({ phrases, numbers = {}, weekdays = [], prefixes }: Wor
   Object.entries(numbers).forEach(([value, entry]) =>
     add(entry, [{ kind: 'numberWord', value: Number(value) }]),
   );
-  weekdays.forEach((entry, index) => add(entry, [{ kind: 'weekday', value: index + 1 }]));
+  Object.entries(days).forEach(([count, entry]) =>
+    add(entry, [{ kind: 'span', value: Number(count) * DAY_HOURS, scale: 'day' }]),
+  );
+  weekdays.forEach((entry, index) => {
+    const weekday: Meaning = { kind: 'weekday', value: index + 1 };
+    add(entry, [weekday]);
+    for (const ending of keysOf(dayEndings))
+      for (const key of keysOf(entry))
+        vocabulary.set(key + ending, [weekday, ...(vocabulary.get(ending) ?? [])]);
+  });
   return prefixes ? withPrefixes(vocabulary, keysOf(prefixes)) : vocabulary;
 }
 

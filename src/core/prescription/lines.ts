@@ -1,4 +1,5 @@
 // What a line that names no drug is for.
+import type { Lexicon } from './lexicon';
 import { recast } from './rewrite';
 import { isUnspaced } from './text';
 import { has, is, type Kind, only, skip, type Token } from './tokens';
@@ -76,6 +77,22 @@ export function isBesideThePoint(tokens: Token[]): boolean {
     (has(tokens, 'labUnit') && !givesDirections(tokens)) ||
     isOpeningHours(tokens)
   );
+}
+
+const speaksOfDoses = (tokens: Token[]): boolean =>
+  has(telling(tokens), 'verb', 'form', 'unit', 'pause', 'stop', 'cycle');
+
+/** "Weigh yourself every morning", "2주마다 채혈". */
+export function isAboutMonitoring(tokens: Token[]): boolean {
+  const cue = tokens.findIndex(({ isMonitoring }) => isMonitoring);
+  return cue >= 0 && !has(tokens.slice(0, cue), 'gap', 'open', 'weekday') && !speaksOfDoses(tokens);
+}
+
+/** A line that opens with an unlisted word, or with dialysis, may not be about the drug above it. */
+export function hasUnknownSubject(tokens: Token[], { shortDays }: Lexicon): boolean {
+  const subject = tokens[skip(tokens, 0, 'dash', 'mark', 'cross', 'filler', 'to')];
+  const isUnlisted = is(subject, 'word') && !shortDays.has(subject?.key ?? '');
+  return (isUnlisted || is(tokens[0], 'notDaily')) && !speaksOfDoses(tokens);
 }
 
 /** A strength whose name was not made out. The directions under it are not the previous drug's. */

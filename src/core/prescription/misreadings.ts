@@ -17,7 +17,7 @@ function isNearly(read: string, word: string): boolean {
 const resembles = (read: string, word: string): boolean =>
   isNearly(read, word) || (word.length >= SHORTEST_WORD && read.includes(word));
 
-/** "Wcekly" and "Sonntagmorgen" give no schedule, but they still rule out a daily one. */
+/** "Wcekly" and "Sonntagnacht" give no schedule, but they still rule out a daily one. */
 export function misreadNonDailyWords({ nonDailyWords }: Lexicon): Rule {
   return rule(['word'], ([token]) =>
     token.key.length >= SHORTEST_WORD && nonDailyWords.some((word) => resembles(token.key, word))

@@ -56,11 +56,13 @@ const GENERIC_ENDING = /.{3}(?:[oi]l|[io]n|id|[aei]t|tan|[ai]m|mab|vir|mus|mer)[
 const isThai = ({ key }: Token): boolean => /^[\u0e01-\u0e46]/.test(key);
 
 /** Without spaces, short listed words turn up inside names by chance: 二 in 雌二醇. */
-function isChanceWord(token: Token, before?: Token): boolean {
+function isChanceWord(token: Token, before?: Token, after?: Token): boolean {
   if (!isUnspaced(token.key) || /^[\u3041-\u3096]/.test(token.key)) return false;
   if (!isThai(token)) return token.key.length === 1 || is(token, 'form');
-  const isInside = is(token, 'form') || (is(before, 'word') && touches(before, token));
-  return token.key.length <= (isInside ? 3 : 2);
+  const followsLetters = is(before, 'word', 'oclock', 'at') && touches(before, token);
+  // The เวลา (time) of เซเวลาเมอร์.
+  if (followsLetters && touches(token, after) && is(token, 'at')) return true;
+  return token.key.length <= (is(token, 'form') || followsLetters ? 3 : 2);
 }
 
 /** The first half of "L-Thyroxin" or "Un-Alfa". */
@@ -85,7 +87,7 @@ function isNamePart(tokens: Token[], index: number): boolean {
   const [before, token, after] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (!token) return false;
   if (is(token, 'word') || startsCompound(tokens, index)) return true;
-  if (isChanceWord(token, before)) {
+  if (isChanceWord(token, before, after)) {
     const isCounted = is(before, 'number') && touches(before, token) && !is(token, 'form');
     return touches(token, after) ? !isCounted : touches(before, token);
   }
@@ -94,7 +96,9 @@ function isNamePart(tokens: Token[], index: number): boolean {
   // "B12" and "B-12"
   if (is(token, 'number')) return followsLetters || (is(before, 'dash') && isNamePart(tokens, index - 1));
   if (is(token, 'of', 'slash', 'plus') || token.key === '・') return is(before, 'word') && is(after, 'word');
-  return isSuffix(before, token, after);
+  // "Adcal-D3", "Ben-u-ron"
+  const isHyphenated = is(before, 'dash') && is(tokens[index - 2], 'word') && /^[a-z]$/.test(token.key);
+  return isHyphenated ? isNamePart(tokens, index - 1) : isSuffix(before, token, after);
 }
 
 function checked(tokens: Token[], from: number, to: number): Name | null {
@@ -136,6 +140,8 @@ export function nameBefore(tokens: Token[], strengthFrom: number, after: number)
 /** The name that opens a line, after any list number, label or form: "2. Tab. Metformin". */
 export function openingName(tokens: Token[]): Name | null {
   let from = skip(tokens, 0, ...LEAD_IN);
+  // The 와 (and) of 와파린.
+  if (is(tokens[from - 1], 'and') && isNamePart(tokens, from - 1)) from -= 1;
   while (is(tokens[from], 'form') && !isNamePart(tokens, from))
     from = skip(tokens, from + 1, 'end', 'of', 'gap', 'colon');
   let to = from;

@@ -13,7 +13,7 @@ function clockOf(token: Token): Token {
   return recast('clock', token, 60 * Number(hours) + Number(minutes));
 }
 
-function dayRange(day: Token, first: Token, last: Token): Token[] | null {
+export function dayRange(day: Token, first: Token, last: Token): Token[] | null {
   return day.scale === 'day'
     ? [recast('course', day, (last.value - first.value + 1) * DAY_HOURS), recast('cycle', day)]
     : null;
@@ -56,7 +56,9 @@ const CLOCKS: Rule[] = [
   rule(['word', 'oclock'], ([, when]) => (/[时時]/.test(when.key) ? [recast('if', when)] : null)),
   rule(['at', 'number', 'period'], ([, time, hour]) => (hour.scale === 'hour' ? [clockOf(time)] : null)),
   rule(['at', 'number'], ([, time], { after }) =>
-    is(after, 'form', 'unit', 'times', 'minute', 'period') ? null : [clockOf(time)],
+    is(after, 'form', 'unit', 'times', 'minute', 'period') || (is(after, 'dash') && touches(time, after))
+      ? null
+      : [clockOf(time)],
   ),
   // "jam 20.00"
   rule(['period', 'number'], ([hour, time], { before }) =>
@@ -112,11 +114,13 @@ const COUNTED: Rule[] = [
       : null,
   ),
   rule(['number', ['minute', 'forAfter', 'pack']], () => []),
+  // "aux 4 semaines"
+  rule(['everyCounted'], ([word], { after }) => [recast(is(after, ...NUMERAL) ? 'every' : 'filler', word)]),
   // "jeden 2. Tag", "28-day", "12-weekly"
   rule(['every', 'number', 'end', 'period'], ([every, count, , period]) => [every, count, period]),
   rule([NUMERAL, 'dash', ['period', 'rate', 'hourly']], ([count, dash, period]) =>
     touches(count, dash) && touches(dash, period)
-      ? period.key === 'weekly'
+      ? is(period, 'rate') && period.value === WEEK_HOURS
         ? [recast('rate', period, count.value * period.value)]
         : [count, period]
       : null,

@@ -3,6 +3,7 @@ import { plainDigits } from '../numbers';
 import { directionsOf } from './directions';
 import type { Entry } from './entries';
 import type { Lexicon } from './lexicon';
+import { hasUnknownSubject } from './lines';
 import { lengthsOf, scheduleOf } from './schedule';
 import { hasArabic } from './text';
 import { DAY_HOURS, has, is, only, type Token, valuesOf } from './tokens';
@@ -94,12 +95,23 @@ function courseOf(directions: Token[], { type }: ReadSchedule): Finding<number> 
     : null;
 }
 
+/** A line that may be about something else can fill in a schedule, but not add doses or overrule "daily". */
+function certainSchedule(entry: Entry, directions: Token[], lexicon: Lexicon): ReadSchedule | null {
+  const hasDaysColumn = has(entry.columns, 'daysColumn');
+  const schedule = scheduleOf(directions, hasDaysColumn);
+  const lines = entry.lines.filter((line, index) => index === 0 || !hasUnknownSubject(line, lexicon));
+  if (!schedule || lines.length === entry.lines.length) return schedule;
+  const without = scheduleOf(directionsOf({ ...entry, lines }, lexicon), hasDaysColumn) ?? schedule;
+  const isOverruled = without.type === 'dailyTimes' && schedule.type !== 'dailyTimes';
+  return isOverruled || without.perDay !== schedule.perDay ? null : schedule;
+}
+
 export function readDrug(entry: Entry, lines: Line[], lexicon: Lexicon): ReadDrug {
   const cite = <Value>(finding: Finding<Value>): Sourced<Value> | null =>
     finding && sourced(finding.value, finding.tokens, lines);
   const directions = directionsOf(entry, lexicon);
   const timing = only(directions, 'rate', 'dailyCount', 'part', 'clock', 'weekday', 'pause');
-  const schedule = scheduleOf(directions, has(entry.columns, 'daysColumn'));
+  const schedule = certainSchedule(entry, directions, lexicon);
   const form = cite(formOf(entry));
   const strength = cite(strengthOf(entry, form?.value));
   const isOneDose = schedule && (schedule.perDay === 1 || !givesDailyTotal(directions, lexicon));

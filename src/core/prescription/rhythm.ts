@@ -1,4 +1,5 @@
 import type { Lexicon } from './lexicon';
+import { dayRange } from './quantities';
 import { drop, recast, type Rule, rule } from './rewrite';
 import { DAY_HOURS, has, is, type Token, touches, WEEK_HOURS } from './tokens';
 
@@ -15,7 +16,10 @@ const RATES: Rule[] = [
   rule(['period', 'weekday'], ([day, weekday]) => (day.scale === 'day' ? [weekday] : null)),
   rule(['for', 'per', 'period'], ([, , period]) => [recast('course', period)]),
   rule(['every', LENGTH], ([, length]) => [rate(length)]),
-  rule([LENGTH, 'everyAfter'], ([length]) => [rate(length)]),
+  // Hours with no number have lost it to a misreading.
+  rule([LENGTH, 'everyAfter'], ([length]) => [
+    is(length, 'period') && length.scale === 'hour' ? recast('unsure', length) : rate(length),
+  ]),
   rule(['apart', 'span'], ([, span]) => (span.scale === 'day' ? null : [rate(span)])),
   rule(['span', 'apart'], ([span]) => (span.scale === 'day' ? null : [rate(span)])),
   rule([[...PER, 'in'], 'period'], ([, period]) => [rate(period)]),
@@ -52,6 +56,10 @@ const COUNTS: Rule[] = [
   rule([LENGTH, ['amount', 'mass']], ([length, amount]) =>
     is(length, 'period') || isOneDay(length) ? [rate(length), amount] : null,
   ),
+  // "1정씩 3회 30일분"
+  rule(['amount', 'count', 'course'], ([amount, count, supply]) =>
+    supply.isSupply && supply.scale === 'day' ? [amount, recast('dailyCount', count), supply] : null,
+  ),
   rule(['split', ['count', 'number']], ([split, count]) => [split, recast('dailyCount', count)]),
   rule(['amount', 'rate'], ([amount, daily], { before }) =>
     isOneDay(daily) && !daily.count && !is(before, 'dailyCount', 'part', 'count')
@@ -69,7 +77,15 @@ const days = (count: Token): Token => ({ ...recast('span', count, count.value * 
 function outOf(on: Token, whole: Token): Token[] {
   const unit = on.scale === 'week' ? WEEK_HOURS : DAY_HOURS;
   const every = rate(is(whole, 'span') ? whole : { ...on, value: whole.value * unit });
-  return isOneDay(on) ? [every] : [on, every];
+  if (isOneDay(on)) return [every];
+  return isOneUnit(on) ? [on, every] : [on, every, recast('pause', whole)];
+}
+
+/** A break with no unit has that of the time on, unless that would make it the longer of the two. */
+function onAndOff(on: Token, off: Token, pause: Token): Token[] | null {
+  if (on.scale === 'day') return [on, days(off), pause];
+  const weeks = recast('span', on, off.value * WEEK_HOURS);
+  return on.scale === 'week' && weeks.value < on.value ? [on, weeks, pause] : null;
 }
 
 const BREAKS: Rule[] = [
@@ -88,8 +104,17 @@ const BREAKS: Rule[] = [
     ([on, , off, pause]) => [on, off, pause],
   ),
   rule([['number', 'span', 'course'], 'number', 'pause'], ([on, off, pause]) =>
-    on.scale === 'week' ? null : [is(on, 'number') ? days(on) : on, days(off), pause],
+    onAndOff(is(on, 'number') ? days(on) : on, off, pause),
   ),
+  // "21 días y descansar 7"
+  rule([['span', 'course'], ['comma', 'and', 'then'], ['stop', 'pause'], 'number'], ([on, , stop, off]) =>
+    onAndOff(on, off, recast('pause', stop)),
+  ),
+  // "du 1er au 21e jour, puis 7 jours d'arrêt"
+  rule(['number', 'to', 'span'], ([first, , last]) =>
+    dayRange(last, first, recast('number', last, last.value / DAY_HOURS)),
+  ),
+  rule(['then', 'span', 'stop'], ([then, span, stop]) => [then, span, recast('pause', stop)]),
   // "stop for a week" is a break, where "then stop" only ends a course.
   rule(
     [

@@ -54,7 +54,10 @@ function cycle(directions: Token[], plan: DayPlan): ReadSchedule | null {
     isWithin(cycleOffDays, MOST_DAYS) &&
     !isTaper &&
     !has(directions, 'weekday');
-  return isSound ? { type: 'cycle', cycleOnDays, cycleOffDays, ...plan } : null;
+  if (!isSound) return null;
+  return cycleOnDays === 1
+    ? { type: 'everyNDays', intervalDays: 1 + cycleOffDays, ...plan }
+    : { type: 'cycle', cycleOnDays, cycleOffDays, ...plan };
 }
 
 function weekly(directions: Token[], plan: DayPlan): ReadSchedule | null {

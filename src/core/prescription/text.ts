@@ -86,6 +86,7 @@ export function tidy(line: string): string {
     .replace(/\u0e4d([\u0e48-\u0e4b]?)\u0e32/g, '$1\u0e33')
     .replace(/[\u2010-\u2015\u2212~〜]/g, '-')
     .replace(/\t|[-._=]{3,}/g, '  ')
+    .replace(/(\d)['’](?=\d{3})/g, '$1')
     .replace(SPACED_LETTERS, (letters) => letters.replaceAll(' ', ''))
     .replace(SPACE_IN_CJK, '$1')
     .replace(EVENING_AS_KANA, '夕')

@@ -1,5 +1,5 @@
 import { recast, type Rule, rule } from './rewrite';
-import { DAY_HOURS, is, type Token } from './tokens';
+import { DAY_HOURS, has, is, only, type Token } from './tokens';
 import { DAY_PARTS } from './types';
 
 export const NOON = 12 * 60;
@@ -11,6 +11,7 @@ function inPartOfDay(clock: Token, part: Token): Token[] {
 }
 
 export const asLunch = (token: Token): Token => recast('part', token, DAY_PARTS.indexOf('noon'));
+export const asMorning = (token: Token): Token => recast('part', token, DAY_PARTS.indexOf('morning'));
 const hourAsClock = (span: Token): Token => ({ ...recast('clock', span, span.value * 60), scale: undefined });
 
 /** "8 giờ tối" and "晚上8点" are 20:00. */
@@ -24,6 +25,16 @@ function placeClocks(tokens: Token[]): Token[] {
     : rule(['clock', 'part'], ([clock, part]) => inPartOfDay(clock, part));
   return join(tokens);
 }
+
+/** "En ayunas" is the morning, unless it describes a dose that has another time. */
+export const fastingAsMorning: Rule = (tokens) =>
+  rule(['fasting'], ([fasting], { after }) =>
+    is(after, 'and') ||
+    (is(after, 'comma') && only(tokens, 'number', 'amount').length > 1) ||
+    !has(tokens, 'part', 'evening', 'clock')
+      ? [asMorning(fasting)]
+      : [],
+  )(tokens);
 
 /** Settles which parts of the day and which clock times are named. */
 export const TIME_OF_DAY_RULES: Rule[] = [

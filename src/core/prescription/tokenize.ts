@@ -16,12 +16,15 @@ const PUNCTUATION: [string, Kind][] = [
 const DATE = /^\d+[-/.]\d\d?[-/.]\d+$|[日일]$/;
 /** Common or Buddhist era. */
 const YEAR = /^(?:20[2-9]|25[6-9])\d$/;
+const NO_DECIMAL_COMMA = /^(?:th|zh|ja|ko)/;
 
 function readNumber(key: string, next: Phrase | undefined, locale: string): number {
   const parsed = parseNumber(key, { locale });
   if (parsed.kind === 'number') return parsed.value;
-  // International units come in whole numbers.
-  return parsed.kind === 'ambiguous' && next?.meanings?.[0]?.unit === 'IU' ? parsed.asThousands : NaN;
+  // International units come in whole numbers, and so does "1,250" in a language with no decimal comma.
+  const isWhole =
+    next?.meanings?.[0]?.unit === 'IU' || (NO_DECIMAL_COMMA.test(locale) && /,\d\d0$/.test(key));
+  return parsed.kind === 'ambiguous' && isWhole ? parsed.asThousands : NaN;
 }
 
 function readUnlisted(key: string, next: Phrase | undefined, locale: string): Meaning {

@@ -11,6 +11,7 @@ export const PLAIN_KINDS = [
   'aside',
   'notice',
   'lunchOrMeal',
+  'fasting',
   'notDrug',
   'stopped',
   'start',
@@ -38,6 +39,7 @@ export const PLAIN_KINDS = [
   'forAfter',
   'every',
   'everyAfter',
+  'everyCounted',
   'apart',
   'per',
   'times',
@@ -97,6 +99,8 @@ export interface Meaning {
   count?: number;
   /** A course that may only be the days dispensed. */
   isSupply?: boolean;
+  /** An aside about a test or a measurement. */
+  isMonitoring?: boolean;
   unit?: 'mg' | 'mcg' | 'IU';
   form?: Form;
   doseUnit?: DoseUnit;

@@ -1,10 +1,22 @@
 import { range } from '../lists';
 import type { Lexicon } from './lexicon';
 import { recast, type Rule, rule } from './rewrite';
-import { isUnspaced } from './text';
-import { is, skip, type Token } from './tokens';
+import { isLetters, isUnspaced } from './text';
+import { is, type Kind, skip, type Token, touches } from './tokens';
 
 const isNumeral = (token?: Token): boolean => is(token, 'number', 'numberWord');
+
+const LINKS: Kind[] = ['comma', 'and', 'dash', 'slash', 'plus', 'end'];
+
+/** Without accents, Vietnamese "after" and "from" are spelled like Friday and Wednesday. */
+function isPreposition(tokens: Token[], index: number, shortDays: Lexicon['shortDays']): boolean {
+  const [before, token, after] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (token?.kind !== 'filler') return false;
+  if (after?.kind === 'notDaily') return !after.key.startsWith(token.key);
+  const isListed = (other?: Token): boolean =>
+    is(other, ...LINKS) || (other?.kind === 'filler' && shortDays.has(other.key));
+  return ![before, after].some(isListed);
+}
 
 /** The days listed from `from` on, with any commas, dashes or "and" between them. */
 function listAt(tokens: Token[], from: number, shortDays: Lexicon['shortDays']): Token[] {
@@ -17,8 +29,9 @@ function listAt(tokens: Token[], from: number, shortDays: Lexicon['shortDays']):
       (is(next, 'form', 'period') && next?.form !== 'injection' && !shortDays.has(next?.key ?? ''));
     const isQuantity = isNumeral(token) ? counts : is(token, 'period') && is(tokens[index - 1], 'number');
     if (!is(token, 'weekday') && (!shortDays.has(token.key) || isQuantity)) break;
+    if (isPreposition(tokens, index, shortDays)) break;
     days.push(token);
-    index = skip(tokens, index + 1, 'comma', 'and', 'dash', 'slash', 'plus', 'end');
+    index = skip(tokens, index + 1, ...LINKS, 'to');
   }
   return days;
 }
@@ -26,18 +39,25 @@ function listAt(tokens: Token[], from: number, shortDays: Lexicon['shortDays']):
 /** A short day on its own: "(月)", "nur So". Inside a run of other letters it is just a syllable. */
 function standsAlone(tokens: Token[], index: number): boolean {
   const [before, token, after] = [tokens[index - 1], tokens[index], tokens[index + 1]];
-  if (!token || isNumeral(token) || is(after, 'word')) return false;
-  if (!isUnspaced(token.key)) return token.key.length > 1;
+  if (!token || isNumeral(token) || !isLetters(token.key) || is(after, 'word')) return false;
+  if (!isUnspaced(token.key)) return is(token, 'word') && token.key.length > 1;
   return (is(before, 'open') && is(after, 'close')) || (before?.scale === 'week' && is(before, 'rate'));
 }
 
-/** Reads "月・水・金", "周一、三、五" and "thứ 2, 4, 6". */
+/** Reads "月・水・金", "周一、三、五", "thứ 2, 4, 6" and "2ª e 5ª". */
 export function shortDayLists({ shortDays }: Lexicon): Rule {
-  return (tokens) => {
+  const joinOrdinals = rule(['number', 'to'], ([number, ending], { after }) => {
+    if (is(after, 'number') && touches(ending, after)) return null;
+    const key = number.key + ending.key;
+    return touches(number, ending) && shortDays.has(key) ? [{ ...recast('word', number, NaN), key }] : null;
+  });
+  return (printed) => {
+    const tokens = joinOrdinals(printed);
     const days = new Set<Token>();
     tokens.forEach((token, index) => {
       const list = listAt(tokens, index, shortDays);
-      const isList = list.length > 1 ? !isNumeral(token) : standsAlone(tokens, index);
+      const opensList = is(token, 'filler') ? is(tokens[index + 1], ...LINKS, 'filler') : !isNumeral(token);
+      const isList = list.length > 1 ? opensList : standsAlone(tokens, index);
       if (isList) list.forEach((day) => days.add(day));
     });
     return tokens.map((token) =>

@@ -37,6 +37,8 @@ describe('strength', () => {
     ['Carvedilol 3.125 mg tabletas', 'es-ES', undefined],
     ['Metformin 0.85 g tablets', 'en', 850],
     ['Calcium 1 250 mg comprimés', 'fr', 1250],
+    ["Vitamin D3 20'000 IE Kapseln", 'de-CH', 20_000],
+    ['แคลเซียมคาร์บอเนต 1,250 มก.', 'en', 1250],
     ['Oestrogel 80 g gel', 'en', undefined],
     ['Amoxicillin 875 mg + clavulanic acid 125 mg', 'en', undefined],
     ['Tramadol 50-100 mg', 'en', undefined],
@@ -89,7 +91,14 @@ describe('a drug that is not taken every day', () => {
       '10 días al mes',
       'cada 48 horas',
     ],
-    '1 comprimé le matin': ['1 jour sur 3', '5 jours sur 7', '5j/7', 'sauf le dimanche', '1x/sem'],
+    '1 comprimé le matin': [
+      '1 jour sur 3',
+      '5 jours sur 7',
+      '5j/7',
+      'sauf le dimanche',
+      '1x/sem',
+      "puis 7 jours d'arrêt",
+    ],
     '1 Tablette 1-0-0': ['nur Fr', 'Sonntagmorgen', '1x/Wo', 'jeden 3. Tag', '2-tägig', 'zweitägig'],
     '1 comprimido pela manhã': ['dia sim, dia não', 'de 3 em 3 dias', 'aos sábados', '7/7 dias'],
     'Uống buổi sáng': ['2 ngày 1 viên', 'cách ngày', 'tuần 2 lần', 'T2'],
@@ -110,6 +119,35 @@ describe('a drug that is not taken every day', () => {
       }
     },
   );
+});
+
+describe('a line under the directions', () => {
+  test.each([
+    ['Take 1 tablet at night', 'Weigh yourself every morning'],
+    ['1 comprimé le soir', 'Faire doser la TSH toutes les 6 semaines'],
+    ['저녁 식후 1정', '매일 아침 혈압을 측정하세요'],
+  ])('that is about monitoring changes nothing: %s, %s', (directions, advice) => {
+    expect(scheduleOf(`${directions}\n${advice}`)).toMatchObject({ type: 'dailyTimes', parts: ['evening'] });
+  });
+
+  test.each(['Stretch every morning', 'Physio weekly'])(
+    'with an unknown subject leaves a blank: %s',
+    (remark) => {
+      expect(scheduleOf(`Take 1 tablet at night\n${remark}`)).toBeUndefined();
+    },
+  );
+});
+
+test.each([
+  ['Uống 1 viên sau bữa sáng', { type: 'dailyTimes', perDay: 1 }],
+  ['Uống thứ 3, 5, 7 sau lọc máu', { weekdays: [2, 4, 6] }],
+  ['Uong thu Hai, Tu, Sau sau loc mau', { weekdays: [1, 3, 5] }],
+  ['Uống thứ Hai, Tư, Sáu mỗi lần 1 viên', { weekdays: [1, 3, 5] }],
+  ['Uống thứ Hai Tư Sáu', { weekdays: [1, 3, 5] }],
+  ['Uống từ thứ Năm đến thứ Bảy', { weekdays: [4, 5, 6] }],
+  ['ทุก 3 วัน ครั้งละ 1 เม็ด', { intervalDays: 3 }],
+])('words that differ only by their marks are told apart: %s', (directions, schedule) => {
+  expect(scheduleOf(directions)).toMatchObject(schedule);
 });
 
 describe('any text', () => {

@@ -3,11 +3,12 @@ import type { WordList } from './wordList';
 export const id: WordList = {
   phrases: {
     header: `pasien, nama, dokter, pro, tgl, tanggal, klinik, rumah sakit, apotek, apoteker, puskesmas,
-      praktik, umur, usia, alamat, jl, ttd, tanda tangan, sip, poli, paraf`,
+      praktik, umur, usia, alamat, jl, ttd, tanda tangan, sip, poli, paraf, unit hemodialisa,
+      unit hemodialisis, unit dialisis`,
     drugLabel: 'resep, obat, nama obat, terapi',
     strengthLabel: 'dosis, kekuatan, sediaan',
     quantity: 'jumlah, jml, no',
-    aside: 'kontrol, periksa, cek, berlaku, maksimal, maks, iter, mengandung, kembali',
+    aside: 'berlaku, maksimal, maks, iter, mengandung, kembali',
     notDrug: 'alergi, hindari, berat badan, bb, kreatinin, hasil lab, garam, batasi',
     stopped: 'dihentikan, distop, jangan minum',
     start: 'mulai, lanjutkan, lanjut',
@@ -40,7 +41,8 @@ export const id: WordList = {
     daily: 'sehari, harian',
     weekly: 'seminggu, mingguan, sepekan',
     monthly: 'sebulan, bulanan',
-    alternateDays: 'selang sehari, selang satu hari, selang 1 hari, selang-seling',
+    alternateDays: `selang sehari, selang satu hari, selang 1 hari, selang-seling,
+      sehari minum sehari tidak, sehari ya sehari tidak`,
     once: 'sekali',
     morning: 'pagi, pagi hari, sarapan',
     noon: 'siang, siang hari',
@@ -63,6 +65,8 @@ export const id: WordList = {
       istirahat cukup, istirahat yang cukup`,
     mg: 'miligram',
     again: 'ulangi, diulang',
+    weekOff: 'stop seminggu, berhenti seminggu, istirahat seminggu, jeda seminggu, libur seminggu',
+    monitoring: 'kontrol, periksa, cek, ukur, timbang, pantau, tes',
   },
   numbers: {
     1: 'satu, i',

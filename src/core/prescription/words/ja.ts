@@ -3,11 +3,11 @@ import type { WordList } from './wordList';
 export const ja: WordList = {
   phrases: {
     header: `氏名, 患者, お名前, 様, 医師, 保険医, 薬剤師, 病院, 医院, クリニック, 診療所, 薬局, 処方日,
-      調剤日, 交付, 生年月日, 令和, 内科`,
+      調剤日, 交付, 生年月日, 令和, 内科, 透析室, 透析科, 透析センター, 担当`,
     drugLabel: '処方, 処方箋, 処方せん, 薬品名, 薬剤名, 医薬品名, 薬名, お薬, お薬の名前, お薬手帳',
     strengthLabel: '規格, 含量',
     quantity: '数量, 全量, 総量',
-    aside: '次回, 受診, 再診, 検査, 採血, 有効, 使用期間, 最大',
+    aside: '次回, 受診, 再診, 有効, 使用期間, 最大',
     notDrug: 'アレルギー, 副作用歴, 禁忌, 体重, クレアチニン, 検査値, 塩分, 食塩',
     stopped: '中止',
     start: '継続, 追加, 開始, 般',
@@ -65,6 +65,9 @@ export const ja: WordList = {
     forDays: '日間',
     tenThousandIu: '万単位, 万iu',
     again: '繰り返',
+    weeksApart: '週間隔',
+    daysApart: '日間隔',
+    monitoring: '検査, 採血, 測定, 測る, 測って',
   },
   numbers: { 1: '一', 2: '二', 3: '三', 4: '四', 5: '五', 6: '六', 7: '七', 8: '八', 9: '九', 10: '十' },
   weekdays: [

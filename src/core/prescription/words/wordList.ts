@@ -30,7 +30,14 @@ export const MEANINGS = {
   daysOff: [day, { kind: 'pause', value: NaN }],
   weeksOff: [week, { kind: 'pause', value: NaN }],
   forDays: [day, { kind: 'forAfter', value: NaN }],
-  twoDays: [two(day, 'span')],
+  weekOff: [{ kind: 'pause', value: NaN }, week],
+  daysApart: [day, { kind: 'everyAfter', value: NaN }],
+  weeksApart: [week, { kind: 'everyAfter', value: NaN }],
+  renewEvery: [
+    { kind: 'word', value: NaN },
+    { kind: 'every', value: NaN },
+  ],
+  monitoring: [{ kind: 'aside', value: NaN, isMonitoring: true }],
   twoWeeks: [two(week, 'span')],
   twoMonths: [two(month, 'span')],
   daily: [daily],
@@ -41,6 +48,7 @@ export const MEANINGS = {
   once: [{ kind: 'count', value: 1 }],
   twice: [{ kind: 'count', value: 2 }],
   thrice: [{ kind: 'count', value: 3 }],
+  fourTimes: [{ kind: 'count', value: 4 }],
   timesDaily: [{ kind: 'times', value: NaN }, daily],
   onceDaily: [{ kind: 'dailyCount', value: 1 }],
   twiceDaily: [{ ...daily, count: 2 }],
@@ -84,18 +92,23 @@ export interface WordList {
   /**
    * - `header`: the page's own words (patient, doctor, date). They end a drug's directions.
    * - `aside`: a clause that is not about taking the drug (follow-up, refills, a maximum).
+   * - `monitoring`: an aside with a rhythm of its own (blood tests, weighing).
    * - `notice`: opens or marks a sentence of general advice, opening hours or warnings.
    * - `notDrug`: a line or section whose names are not to be taken (allergies, lab values, diet).
    * - `unsure`: as needed, tapers and exceptions. They leave any schedule blank.
    * - `if`: a condition. Beside the timing it means as needed.
    * - `notDaily`: words that rule out a daily schedule without giving another.
    * - `everyAfter`, `forAfter`: "every" and "for" where they follow the period.
+   * - `everyCounted`: "every" before a number, and a filler elsewhere.
    * - `apart`: "every" for hours and weeks, but ambiguous for days.
+   * - `fasting`: the morning, unless another time is named.
    * - `filler`: words that mean nothing here and are never part of a name.
    * - `word`: like any unlisted word, it can be part of a name.
    */
   phrases: Partial<Record<(typeof PLAIN_KINDS)[number] | keyof typeof MEANINGS, Phrases>>;
   numbers?: Record<number, Phrases>;
+  /** Words for a number of days. */
+  days?: Record<number, Phrases>;
   /** From Monday. */
   weekdays?: Phrases[];
   /** From Monday. They mean other things too, so they count only in a list of days. */
@@ -106,6 +119,8 @@ export interface WordList {
   amountsPerDay?: boolean;
   /** Particles that are written joined to the next word. */
   prefixes?: Phrases;
+  /** Parts of the day that are written joined to a weekday: "Freitagabend". */
+  dayEndings?: Phrases;
   /** Which number of "2x1" is the doses a day. Where custom varies, only "Nx1" is read. */
   timesIn2x1?: 'first' | 'second' | 'larger';
 }
