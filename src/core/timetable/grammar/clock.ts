@@ -55,6 +55,8 @@ const fractionOfHours = rule(
 
 const hoursAndHalf = rule('number|spelled:count half hours?', ({ count }) => clockTime(count, 30, true));
 
+const halfPast = rule('halfPast number|spelled:hour', ({ hour }) => clockTime(hour, 30));
+
 /** "7.10" is a time or the 7th of October, so it needs a sign of being a time. */
 const dottedTime = rule('number:hour dot number:minute', ({ hour, minute }, around) => {
   const { before, after } = around;
@@ -126,6 +128,7 @@ export const CLOCK_STEPS: Step[] = [
   dualUnit,
   fractionOfHours,
   hoursAndHalf,
+  halfPast,
   dottedTime,
   hourWithMinutes,
   wholeHour,

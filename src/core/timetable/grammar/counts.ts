@@ -56,6 +56,21 @@ const unitThenNumber = rule(
   },
 );
 
+/** "Visit 1 of 3", whose "of" is a filler. */
+const rowOfTotal = rule(
+  'sessionUnit number:row number:total',
+  ({ sessionUnit, row, total }, { before, after }) => {
+    const leadsDate = [after(), after(2)].some((token) => is(token, 'date'));
+    return (
+      !before() &&
+      leadsDate &&
+      !is(after(), 'comma', 'and') &&
+      numberOf(row) <= numberOf(total) &&
+      sessionUnit
+    );
+  },
+);
+
 const placeNumber = rule('place colon? number dayAfter?', ({ place }) => place);
 
-export const COUNT_STEPS: Step[] = [placeNumber, length, unitThenNumber];
+export const COUNT_STEPS: Step[] = [placeNumber, rowOfTotal, length, unitThenNumber];

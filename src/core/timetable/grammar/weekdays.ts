@@ -77,7 +77,9 @@ const namedWeekday = rule('weekday|shortWeekday:name', ({ name }, { before, afte
   const endsLabel = name.glued && is(name, 'dayAfter') && (isLetter(before()) || is(before(), ...LABELS));
   const isInsideWord = endsLabel || sides >= (isThai ? 1 : 2);
   const marksDay = is(name, 'dayAfter') && is(before(), 'number');
-  if (marksDay || (isInsideWord && !is(name, 'weekday'))) return false;
+  // Indonesian "minggu" is Sunday, but a week after a number.
+  const countsWeeks = is(name, 'weekUnit') && is(before(), 'number', 'spelled') && is(before(2), 'lasting');
+  if (marksDay || countsWeeks || (isInsideWord && !is(name, 'weekday'))) return false;
   const days = [valueOf(name, 'weekday', 'shortWeekday')];
   const token = stating({ kind: 'weekdays', days }, !is(name, 'weekday') || (isThai && isInsideWord));
   return { ...token, meanings: { ...name.meanings, ...token.meanings } };
@@ -87,7 +89,9 @@ const namedSet = rule('monWedFri|tueThuSat|daily:name', ({ name }, { after }) =>
   if (is(name, 'monWedFri')) return weekdays([1, 3, 5]);
   if (is(name, 'tueThuSat')) return weekdays([2, 4, 6]);
   // "Setiap hari Senin" is every Monday, though "setiap hari" is every day.
-  return is(after(), 'weekday') ? tagged('every') : weekdays([1, 2, 3, 4, 5, 6, 7]);
+  const namesDays =
+    is(after(), 'weekday') || (is(after(), 'weekdays') && [2, 3].some((at) => is(after(at), 'weekdays')));
+  return namesDays ? tagged('every') : weekdays([1, 2, 3, 4, 5, 6, 7]);
 });
 
 /** "Mon-Fri" is five days, but "Mon-Thu" is the usual way to write twice a week. */

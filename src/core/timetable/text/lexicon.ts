@@ -16,14 +16,15 @@ export function joined(phrase: string, atom: string): string {
 type Sense = [spellings: string, tag: Tag, value: number];
 
 function sensesOf(words: WordList): Sense[] {
-  const counted = (tag: Tag, list: string[] = []): Sense[] =>
-    list.map((spellings, index) => [spellings, tag, index + 1]);
+  const counted = (tag: Tag, list: string[] = [], first = 1): Sense[] =>
+    list.map((spellings, index) => [spellings, tag, first + index]);
   const cued = (cues: WordList['cues'] = {}): Sense[] => CUES.map((cue) => [cues[cue] ?? '', cue, 0]);
   return [
     ...counted('monthName', words.months),
     ...counted('weekday', words.weekdays),
     ...counted('shortWeekday', words.shortWeekdays),
     ...counted('spelled', words.numbers),
+    ...counted('spelled', words.halves, 1.5),
     ...counted('ordinal', words.ordinals),
     ...Object.entries(words.eras ?? {}).map(([spellings, year]): Sense => [spellings, 'era', year]),
     ...Object.values(words.duals ?? {}).map((spellings): Sense => [spellings, 'dual', 2]),

@@ -40,6 +40,7 @@ export const de: WordList = {
     'zwölf',
   ],
   ordinals: ['erste', 'zweite', 'dritte'],
+  halves: ['eineinhalb|anderthalb', 'zweieinhalb', 'dreieinhalb', 'viereinhalb', 'fünfeinhalb'],
   cues: {
     to: 'bis|bis zum|bis einschließlich|bis einschl|bis und mit',
     and: 'und|u|sowie',

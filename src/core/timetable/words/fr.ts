@@ -73,7 +73,7 @@ export const fr: WordList = {
     weekUnit: 'semaine|semaines',
     monthUnit: 'mois',
     sessionUnit: 'séances|séance',
-    dialysis: 'dialyse|séance|séances|séances de|séance de|supplémentaire',
+    dialysis: 'dialyse|séance|séances|séances de|séance de|supplémentaire|branchement',
     hemo: 'hémodialyse|hémodiafiltration|autodialyse',
     peritoneal: 'péritonéale|dpca|dpa|cycleur',
     except: "sauf|excepté|hormis|à l'exception|hors",

@@ -25,6 +25,8 @@ export const th: WordList = {
     'วันอาทิตย์',
   ],
   shortWeekdays: ['จ', 'อ', 'พ', 'พฤ', 'ศ', 'ส', 'อา|อาทิตย์'],
+  // Without their vowel marks, four and five are spelled like parts of other words.
+  numbers: ['หนึ่ง', 'สอง', 'สาม', '', '', 'หก', 'เจ็ด', 'แปด', 'เก้า', 'สิบ'],
   cues: {
     to: 'ถึง|จนถึง',
     and: 'และ',

@@ -5,7 +5,7 @@ export const CUES = [
   // Links: "from" and "until" label a start and an end, on either side of it.
   ...(['to', 'and', 'between', 'from', 'until', 'at'] as const),
   // Clock: "clock" follows an hour (Uhr, 時) and "lasting" labels a duration.
-  ...(['clock', 'hours', 'minutes', 'half', 'lasting', 'am', 'pm', 'midnight'] as const),
+  ...(['clock', 'hours', 'minutes', 'half', 'halfPast', 'lasting', 'am', 'pm', 'midnight'] as const),
   ...(['morning', 'midday', 'afternoon', 'evening', 'shiftWord', 'sameTime'] as const),
   // Marks that make the number after or before them a day, a month, a year or a weekday.
   ...(['dayBefore', 'dayAfter', 'monthBefore', 'monthAfter', 'yearMark'] as const),
@@ -36,6 +36,8 @@ export interface WordList {
   /** One first. */
   numbers?: Spellings[];
   ordinals?: Spellings[];
+  /** One and a half first. */
+  halves?: Spellings[];
   /** The year before each era's first. */
   eras?: Record<Spellings, number>;
   /** Words that mean two of a unit. */
