@@ -13,7 +13,7 @@ export async function updateDoses(
   moment: Moment,
 ): Promise<boolean> {
   const { today } = moment;
-  const [from] = medications.map((medication) => reconcileFrom(medication, today)).sort();
+  const [from] = medications.map((medication) => reconcileFrom(medication, moment)).sort();
   if (!from) return false;
 
   const stored = groupBy(

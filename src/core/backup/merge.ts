@@ -1,6 +1,6 @@
 import type { Session } from '../dialysis/session';
 import type { Dose } from '../doses/dose';
-import { MISSED_AFTER } from '../doses/reconcile';
+import { hasLapsed } from '../doses/reconcile';
 import { byId, groupBy } from '../lists';
 import { sameTiming } from '../medications/changes';
 import type { Medication } from '../medications/medication';
@@ -25,7 +25,7 @@ const isSettled = ({ status }: Dose): boolean => status !== 'pending';
 /** Nobody knows what became of a dose that fell due after the export. Today's can still be logged; older ones go. */
 function sinceExport(doses: Dose[], { now, today }: Moment): Dose[] {
   return doses.flatMap((dose) => {
-    if (isSettled(dose) || now < Math.max(dose.scheduledAt, dose.graceFrom ?? 0) + MISSED_AFTER) return dose;
+    if (isSettled(dose) || !hasLapsed(dose, now)) return dose;
     return dose.localDate < today ? [] : { ...dose, graceFrom: now };
   });
 }

@@ -3,9 +3,10 @@ import type { Medication } from '../medications/medication';
 import { doseTimes, isRunning, type DoseTime } from '../medications/schedule';
 import { HOUR, addDays, dateAt, instantAt, type Instant, type LocalDate, type Moment } from '../time';
 import { isLogged, newDose, slotKey, type Dose } from './dose';
+import { snoozed } from './log';
 
 const STORED_DAYS = 14;
-export const MISSED_AFTER = 4 * HOUR;
+const MISSED_AFTER = 4 * HOUR;
 /** A change of zone can move a dose this many dates. */
 export const ZONE_SLACK_DAYS = 2;
 
@@ -14,27 +15,43 @@ export interface DoseChanges {
   remove: Dose[];
 }
 
-const firstOpenDate = ({ openFrom }: Medication, today: LocalDate): LocalDate =>
-  openFrom < today ? openFrom : today;
+/** Never before the schedule began on this phone, however far back a wrong clock has been. */
+function firstOpenDate({ openFrom, scheduledSince }: Medication, { today, zone }: Moment): LocalDate {
+  const began = dateAt(scheduledSince, zone);
+  const first = openFrom > began ? openFrom : began;
+  return first < today ? first : today;
+}
 
 /** `reconcileDoses` needs a medication's pending doses and every other from this date on. */
-export function reconcileFrom(medication: Medication, today: LocalDate): LocalDate {
-  return addDays(firstOpenDate(medication, today), -ZONE_SLACK_DAYS);
+export function reconcileFrom(medication: Medication, moment: Moment): LocalDate {
+  return addDays(firstOpenDate(medication, moment), -ZONE_SLACK_DAYS);
 }
 
 const dateOf = (dose: Dose, zone: string): LocalDate =>
   dose.slot === null ? dateAt(dose.scheduledAt, zone) : dose.localDate;
 
+const dueFrom = ({ scheduledAt, graceFrom }: Dose): Instant => Math.max(scheduledAt, graceFrom ?? 0);
+
+export function hasLapsed(dose: Dose, now: Instant): boolean {
+  return now >= dueFrom(dose) + MISSED_AFTER;
+}
+
+/** A change of zone takes neither a dose's four hours nor a reminder that was still to come. */
+function moved(dose: Dose, scheduledAt: Instant, remindersOn: boolean, now: Instant): Dose {
+  if (scheduledAt === dose.scheduledAt) return dose;
+  const isPast = scheduledAt <= now;
+  const next = { ...dose, scheduledAt, graceFrom: isPast ? Math.min(dueFrom(dose), now) : dose.graceFrom };
+  const skippedOver = remindersOn && isPast && dose.scheduledAt > now;
+  return skippedOver || (dose.snoozedUntil ?? 0) > now ? snoozed(next, now) : next;
+}
+
 /** A pending dose follows the medication's amount and the phone's zone. */
 function followed(dose: Dose, medication: Medication, { now, zone }: Moment): Dose {
   if (dose.status !== 'pending') return dose;
   const scheduledAt = dose.slot === null ? dose.scheduledAt : instantAt(dose.localDate, dose.slot, zone);
-  const jumpedIntoPast = dose.scheduledAt > now && scheduledAt < now;
   return {
-    ...dose,
-    scheduledAt,
+    ...moved(dose, scheduledAt, medication.remindersOn, now),
     localDate: dateOf(dose, zone),
-    graceFrom: jumpedIntoPast ? now : dose.graceFrom,
     amount: medication.doseAmount,
     doseUnit: medication.doseUnit,
   };
@@ -43,28 +60,21 @@ function followed(dose: Dose, medication: Medication, { now, zone }: Moment): Do
 /** The 4-hour rule. It also lets go of a dose when a wrong clock is put back. */
 function aged(dose: Dose, now: Instant): Dose {
   if (isLogged(dose)) return dose;
-  const missed = now >= Math.max(dose.scheduledAt, dose.graceFrom ?? 0) + MISSED_AFTER;
+  const missed = hasLapsed(dose, now);
   return { ...dose, status: missed ? 'missed' : 'pending', notLogged: missed };
 }
 
 /**
- * The times of one day that doses of an earlier schedule stand for. A logged one stands for the first
- * time still open at the edit; a missed one only for a time that had passed by then.
+ * Of one day's open times, those that doses of an earlier schedule stand for. One that is taken, or was logged
+ * before the edit, stands for the first; any other only for a time that had passed by the edit.
  */
-function coveredTimes(
-  times: DoseTime[],
-  strays: Dose[],
-  stored: Map<string, Dose>,
-  editedAt: Instant,
-): DoseTime[] {
-  const openAtEdit = times.filter((time) => {
-    const dose = stored.get(slotKey(time));
-    return !dose || !isLogged(dose) || (dose.updatedAt ?? 0) > editedAt;
-  });
-  const logged = strays.filter(isLogged).length;
-  return openAtEdit
+function coveredTimes(open: DoseTime[], strays: Dose[], editedAt: Instant): DoseTime[] {
+  const answered = strays.filter(
+    (dose) => dose.status === 'taken' || (isLogged(dose) && (dose.updatedAt ?? 0) <= editedAt),
+  );
+  return open
     .slice(0, strays.length)
-    .filter((time, index) => index < logged || time.scheduledAt < editedAt);
+    .filter((time, index) => index < answered.length || time.scheduledAt < editedAt);
 }
 
 const DERIVED = ['scheduledAt', 'localDate', 'status', 'amount', 'doseUnit'] as const;
@@ -76,21 +86,26 @@ export function reconcileDoses(medication: Medication, doses: readonly Dose[], m
 
   const { now, zone, today } = moment;
   const { scheduledSince } = medication;
-  const from = firstOpenDate(medication, today);
+  const from = firstOpenDate(medication, moment);
   const times = [...doseTimes(medication, { from, to: addDays(today, STORED_DAYS - 1) }, zone)];
   const wanted = new Map(times.map((time) => [slotKey(time), time]));
   const stored = new Map(doses.map((dose) => [slotKey(dose), dose]));
+  const current = (dose: Dose): Dose => aged(followed(dose, medication, moment), now);
+
+  function isOpen(time: DoseTime): boolean {
+    const dose = stored.get(slotKey(time));
+    return !dose || current(dose).status === 'pending';
+  }
 
   const strays = doses.filter((dose) => dose.status !== 'pending' && !wanted.has(slotKey(dose)));
   for (const [date, ofDate] of groupBy(strays, (dose) => dateOf(dose, zone))) {
-    const timesOfDate = times.filter((time) => time.localDate === date);
-    for (const time of coveredTimes(timesOfDate, ofDate, stored, scheduledSince))
-      wanted.delete(slotKey(time));
+    const open = times.filter((time) => time.localDate === date && isOpen(time));
+    for (const time of coveredTimes(open, ofDate, scheduledSince)) wanted.delete(slotKey(time));
   }
 
   const changes: DoseChanges = { save: [], remove: [] };
   for (const dose of doses) {
-    const next = aged(followed(dose, medication, moment), now);
+    const next = current(dose);
     const stillDue =
       next.localDate < from ? isRunning(medication, next.localDate) : wanted.has(slotKey(next));
     if (!stillDue && (dose.status === 'pending' || next.status === 'pending')) changes.remove.push(dose);

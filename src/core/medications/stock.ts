@@ -16,6 +16,9 @@ export function dosesLeft({ stock, doseAmount }: Medication): number | null {
   return stock === null ? null : Math.floor(parts(stock) / parts(doseAmount));
 }
 
-export function isLowStock({ stock, refillThreshold }: Medication): boolean {
-  return stock !== null && stock <= (refillThreshold ?? 0);
+/** With no threshold, stock is low once it cannot cover a dose. */
+export function isLowStock(medication: Medication): boolean {
+  const { stock, refillThreshold } = medication;
+  if (refillThreshold === null) return dosesLeft(medication) === 0;
+  return stock !== null && stock <= refillThreshold;
 }

@@ -43,12 +43,20 @@ function callsOf(course: Course, moment: Moment): DoseCall[] {
   return calls;
 }
 
+const minuteOf = ({ fireAt }: DoseCall): number => Math.floor(fireAt / MINUTE);
+
+/** A snooze can run into a drug's next time. One Take must not log both, so only the later dose is listed. */
+function oneEachMinute(calls: DoseCall[]): DoseCall[] {
+  const latestFirst = sortBy(calls, ({ dose }) => -dose.scheduledAt);
+  return [...groupBy(latestFirst, minuteOf).values()].map(([latest]) => latest);
+}
+
 function doseReminders(courses: readonly Course[], moment: Moment): PlannedReminder[] {
   const calls = sortBy(
-    courses.flatMap((course) => callsOf(course, moment)),
+    courses.flatMap((course) => oneEachMinute(callsOf(course, moment))),
     ({ fireAt }) => fireAt,
   );
-  const minutes = [...groupBy(calls, ({ fireAt }) => Math.floor(fireAt / MINUTE)).values()];
+  const minutes = [...groupBy(calls, minuteOf).values()];
   const idOf = ({ course, dose }: DoseCall): string =>
     'id' in dose ? dose.id : doseId(course.medication.id, dose);
   return minutes.slice(0, MAX_REMINDERS + 1).map((together) => ({

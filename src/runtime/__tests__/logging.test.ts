@@ -167,3 +167,11 @@ describe('stock', () => {
     expect([medication.stock, isLowStock(medication)]).toEqual([null, false]);
   });
 });
+
+test('with no threshold, stock is low once less than a dose is left', async () => {
+  const phone = await startPhone();
+  const id = await phone.add({ doseAmount: 0.4, doseUnit: 'mL', stock: 0.6 });
+  expect(isLowStock(await phone.medication(id))).toBe(false);
+  await phone.log('2027-01-04');
+  expect(isLowStock(await phone.medication(id))).toBe(true);
+});

@@ -88,14 +88,16 @@ async function expectSound(phone, logs) {
   );
 
   for (const [id, own] of groupBy(doses, (dose) => dose.medicationId)) {
-    const { stock, times, scheduleType } = await phone.medication(id);
+    const { stock, times, scheduleType, scheduledSince } = await phone.medication(id);
     expect(stock).toBeGreaterThanOrEqual(0);
     expect(stock + sum(own.map((dose) => dose.stockTaken))).toBeCloseTo(STOCK, 9);
     expect(new Set(own.map(slotKey)).size).toBe(own.length);
     const today = own.filter((dose) => dose.slot && dose.localDate === phone.local(now).slice(0, 10));
     const pending = today.filter((dose) => dose.status === 'pending').length;
-    const allowed =
-      scheduleType === 'everyNHours' ? 0 : Math.max(0, times.length - today.filter(isLogged).length);
+    const answered = today.filter(
+      (dose) => dose.status === 'taken' || (isLogged(dose) && dose.updatedAt <= scheduledSince),
+    );
+    const allowed = scheduleType === 'everyNHours' ? 0 : Math.max(0, times.length - answered.length);
     expect(pending).toBeLessThanOrEqual(allowed);
   }
 

@@ -67,6 +67,17 @@ test('a shared reminder targets its first dose, and its button acts once on exac
   expect((await Promise.all(ids.map(phone.medication))).map(({ stock }) => stock)).toEqual([4, 4, 5]);
 });
 
+test('Take covers one time of a drug when a snooze runs into the next', async () => {
+  const phone = await startPhone();
+  await phone.add({ times: ['08:00', '12:00'] });
+  phone.sleepUntil('2027-01-04 11:50');
+  await press(phone, 'snooze');
+  phone.sleepUntil('2027-01-04 12:00');
+  await press(phone, 'take');
+  await phone.runtime.refresh();
+  expect(await phone.day('2027-01-04')).toEqual(['08:00 missed', '12:00 taken']);
+});
+
 test('a button works on a dose beyond the stored 14 days, with the app left asleep until then', async () => {
   const phone = await startPhone();
   await phone.add({ scheduleType: 'everyNDays', intervalDays: 84, startDate: '2027-01-01' });
