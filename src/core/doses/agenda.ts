@@ -35,11 +35,16 @@ export function agendaOf(courses: readonly Course[], moment: Moment): AgendaSlot
   return sortBy(slots, ({ at }) => at);
 }
 
-/** What "Take all" covers in a slot: one pending dose of each medication, and none for which Take must ask. */
+/**
+ * What one tap logs in a slot: the pending doses for which Take need not ask or, failing those, the missed doses
+ * of daily medications. Never two of one medication.
+ */
 export function takeAllItems(items: readonly AgendaItem[], now: Instant): AgendaItem[] {
-  const open = items.filter(
+  const pending = items.filter(
     ({ course, dose }) => dose.status === 'pending' && !isRiskyToTake(course, dose, now),
   );
+  const missed = items.filter(({ course, dose }) => dose.notLogged && isDaily(course.medication));
+  const open = pending.length > 0 ? pending : missed;
   return [...groupBy(open, ({ course }) => course).values()].map(([first]) => first);
 }
 

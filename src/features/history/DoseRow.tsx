@@ -22,7 +22,7 @@ export function DoseRow({
   const { t, format } = wording;
   const moment = useMoment();
   const [editing, setEditing] = useState(false);
-  const time = format.time(dose.slot ?? timeAt(dose.scheduledAt, moment.zone));
+  const time = format.time(timeAt(dose.scheduledAt, moment.zone));
   return (
     <>
       <Tap

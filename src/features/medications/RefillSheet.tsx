@@ -36,7 +36,7 @@ export function RefillSheet({ medication, onClose }: { medication: Medication; o
 
   return (
     <Sheet title={t('stock.refillNamed', { name })} onClose={onClose}>
-      <Text color="muted">{inStock(stock)}</Text>
+      <Text color="muted">{medication.stock === null ? t('stock.untracked') : inStock(stock)}</Text>
       <FormNumber
         autoFocus
         control={control}

@@ -18,6 +18,7 @@ export function TimeSlot({ at, items }: AgendaSlot): ReactNode {
   const undoable = items.filter(({ dose }) => dose.status === 'taken' && takenTogether.includes(dose.id));
   const { take } = useDoseActions(open);
   const { undo } = useDoseActions(undoable);
+  const takeLabel = t(open[0]?.dose.notLogged ? 'history.takeDay' : 'dose.takeAll');
   const title =
     dateAt(at, moment.zone) === moment.today
       ? format.time(timeAt(at, moment.zone))
@@ -50,8 +51,8 @@ export function TimeSlot({ at, items }: AgendaSlot): ReactNode {
             compact
             kind="tinted"
             icon={CheckCheck}
-            label={t('dose.takeAll')}
-            spoken={format.list([t('dose.takeAll'), title])}
+            label={takeLabel}
+            spoken={format.list([takeLabel, title])}
             onPress={takeAll}
           />
         )}

@@ -41,3 +41,25 @@ test('a log that cannot be saved says so and changes nothing', async () => {
   expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
   expect(await phone.day('2027-01-04')).toEqual(['08:00 pending']);
 });
+
+test('one tap marks the missed daily doses of a time, and leaves a weekly one alone', async () => {
+  const phone = await startPhone();
+  await phone.add({ name: 'Metformin' });
+  await phone.add({ name: 'Ramipril' });
+  await phone.add({ scheduleType: 'weekly', weekdays: [1] });
+  await phone.openAt('2027-01-04 13:00');
+  await renderApp(phone);
+  await tap(/^Mark missed doses as taken, 8:00/);
+  await screen.findByRole('button', { name: /^Undo all/ });
+  expect((await phone.agenda()).map(({ dose }) => dose.status)).toEqual(['missed', 'taken', 'taken']);
+});
+
+test('a reminder from an earlier day leads to History', async () => {
+  const phone = await startPhone();
+  await phone.add();
+  await phone.openAt('2027-01-05 07:00');
+  await phone.runtime.respond({ notificationId: phone.reminders.delivered()[0].id, action: 'open' });
+  await renderApp(phone);
+  await tap('Open History');
+  expect(await screen.findByRole('radio', { name: /January 4, None taken/ })).toBeOnTheScreen();
+});
