@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 
 /** A Thursday, in the browser's zone. */
-export const START = '2027-01-07 08:05';
+const START = '2027-01-07 08:05';
 
 type Name = string | RegExp;
 

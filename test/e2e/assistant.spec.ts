@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './app';
 
 const answers = (page) => page.getByRole('article');
@@ -118,6 +117,5 @@ test('an urgent answer stands out and is read from its start, in the room that a
   await expect(page.getByRole('heading', { name: 'Get help now' })).toBeInViewport();
   await expect(app.field('Ask a question')).toBeInViewport();
   await expect(answers(page).last().getByRole('button')).toHaveCount(0);
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(violations).toEqual([]);
+  expect(await app.accessFaults()).toEqual([]);
 });

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './app';
 
 test.beforeEach(({ app }) => app.open('empty', { mode: 'hrt' }));
@@ -24,8 +23,7 @@ test('an article opens with the network off, with every section', async ({ app, 
 
   await app.tap('Red flags');
   await expect(app.text('Get emergency help now')).toBeInViewport();
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(violations).toEqual([]);
+  expect(await app.accessFaults()).toEqual([]);
 });
 
 test('a dosage guide puts its warnings before its figures', async ({ app }) => {

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './app';
 import {
   chooseFromGallery,
@@ -27,12 +26,6 @@ async function scan(page, html, style = '', scale = 2) {
   await chooseFromGallery(page, await photograph(page, html, style, scale));
   const outcome = page.getByRole('button', { name: 'Enlarge the photo' }).or(page.getByRole('alert'));
   await expect(outcome).toBeVisible({ timeout: 60_000 });
-}
-
-async function expectAccessible(page) {
-  await page.evaluate(() => Promise.allSettled(document.getAnimations().map(({ finished }) => finished)));
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa']).analyze();
-  expect(violations).toEqual([]);
 }
 
 async function expectTicks(page, expected) {
@@ -93,13 +86,13 @@ test('a number from an Arabic line is offered, and fills its field only when acc
 }) => {
   await openPrescriptionScan(app);
   await scan(page, paragraphs(PRESCRIPTIONS.Arabic));
-  await expectAccessible(page);
+  expect(await app.accessFaults()).toEqual([]);
   await app.tap('Review draft, Metformin');
   const daily = page.getByRole('radio', { name: 'Every day' });
   await expect(app.field('Strength')).toHaveValue('500');
   await expect(app.field('Dose amount')).toHaveValue('');
   await expect(daily).not.toBeChecked();
-  await expectAccessible(page);
+  expect(await app.accessFaults()).toEqual([]);
 
   await app.fill({ Notes: 'With food' });
   await app.tap('Use this value, 1 tablet');
@@ -142,7 +135,7 @@ test('each way of failing says what to do, and leaves the gallery', async ({ app
   const alert = page.getByRole('alert');
   await app.tap('Take photo');
   await expect(alert).toContainText('The camera is not allowed.');
-  await expectAccessible(page);
+  expect(await app.accessFaults()).toEqual([]);
 
   await chooseFromGallery(page, { name: 'a.txt', mimeType: 'text/plain', buffer: Buffer.from('text') });
   await expect(alert).toContainText('That file is not an image.');
@@ -188,7 +181,7 @@ test('a weekday pattern asks for its dates and time', async ({ app, page }) => {
 
   await app.fill({ 'End date': '01/12/2027', Time: '6:30' });
   await expectTicks(page, { 'Fri, Jan 8, 6:30 AM': true, 'Mon, Jan 11, 6:30 AM': true });
-  await expectAccessible(page);
+  expect(await app.accessFaults()).toEqual([]);
   await app.tap('Add 2 sessions');
   await expect(app.text('2 sessions added')).toBeVisible();
 });

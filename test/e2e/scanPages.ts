@@ -124,7 +124,7 @@ export const PRESCRIPTIONS = {
   ],
 };
 
-export const SCHEDULE_ROWS = [
+const SCHEDULE_ROWS = [
   ['Day', 'Date', 'Start', 'End', 'Chair'],
   ['Monday', '01/04/2027', '07:30', '11:30', '4'],
   ['Friday', '01/08/2027', '07:30', '11:30', '4'],

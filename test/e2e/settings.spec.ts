@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { readFileSync, truncateSync } from 'node:fs';
 import { expect, test } from './app';
 import { chooseFile, exportTo, openSettings } from './backupSteps';
@@ -6,12 +5,6 @@ import { chooseFile, exportTo, openSettings } from './backupSteps';
 function recordsIn(path) {
   const { medications, doseEvents, sessions } = JSON.parse(readFileSync(path, 'utf8'));
   return [medications, doseEvents, sessions].map((list) => list.sort((a, b) => a.id.localeCompare(b.id)));
-}
-
-async function expectAccessible(page) {
-  await expect
-    .poll(async () => (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations)
-    .toEqual([]);
 }
 
 test('check 11: export, erase and import with Replace bring back the records and the reminders', async ({
@@ -62,7 +55,7 @@ test('Replace says what it would remove, and Merge keeps it', async ({ app, page
   await expect(page.getByRole('alert')).toHaveText(
     /\d+ records on this phone were added or changed after this export/,
   );
-  await expectAccessible(page);
+  expect(await app.accessFaults()).toEqual([]);
   await app.sheet().getByRole('button', { name: 'Back' }).click();
   await app.tap(/^Merge/);
   await expect(app.sheet()).toBeHidden();
@@ -112,7 +105,7 @@ test('choices in Settings survive a restart', async ({ app, page }) => {
   await expect(app.button('Mode, Kidney')).toBeVisible();
   await expect(page.getByRole('radio', { checked: true })).toHaveText(['Dark', '30 min']);
   await expect(page.getByRole('switch', { name: 'Remind by default' })).not.toBeChecked();
-  await expectAccessible(page);
+  expect(await app.accessFaults()).toEqual([]);
 });
 
 test('Settings shows how far reminders reach, sends a test, and answers Rate and Privacy', async ({
@@ -127,10 +120,10 @@ test('Settings shows how far reminders reach, sends a test, and answers Rate and
 
   await app.tap('Rate the app');
   await expect(app.text(/search for Tidekeep in your app store/).first()).toBeVisible();
-  await expectAccessible(page);
+  expect(await app.accessFaults()).toEqual([]);
   await app.tap('Privacy');
   await expect(app.text('What is on this phone')).toBeVisible();
-  await expectAccessible(page);
+  expect(await app.accessFaults()).toEqual([]);
   await app.tap('Back');
 
   await app.tap('Send a test reminder');

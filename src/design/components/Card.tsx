@@ -4,9 +4,9 @@ import { View, type ViewProps } from 'react-native';
 import { themed } from '../theme';
 import { corner, space, type Tone } from '../tokens';
 import { IconTile } from './IconTile';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
 import { Tap, type TapProps } from './Tap';
-import { Text } from './Text';
+import { TitledText } from './TitledText';
 
 export function Card({ style, ...rest }: ViewProps): ReactNode {
   return <View {...rest} style={[useStyles().card, style]} />;
@@ -34,16 +34,9 @@ export function CardHeading({
   return (
     <Row style={useStyles().heading}>
       {icon && <IconTile icon={icon} tone={tone} size={36} />}
-      <Column gap="none" fill>
-        <Text role="heading" size="heading">
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text size="caption" color="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
+      <TitledText role="heading" size="heading" subtitle={subtitle}>
+        {title}
+      </TitledText>
       {children}
     </Row>
   );

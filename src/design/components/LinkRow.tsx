@@ -5,9 +5,8 @@ import { useColors } from '../theme';
 import type { Tone } from '../tokens';
 import { useArrows } from './arrows';
 import { IconTile } from './IconTile';
-import { Column } from './Layout';
 import { Tap } from './Tap';
-import { Text } from './Text';
+import { TitledText } from './TitledText';
 
 interface Props {
   icon: LucideIcon;
@@ -22,16 +21,9 @@ export function LinkRow({ icon, tone, title, subtitle, onPress }: Props): ReactN
   return (
     <Tap label={subtitle ? `${title}, ${subtitle}` : title} onPress={onPress} style={styles.row}>
       <IconTile icon={icon} tone={tone} />
-      <Column gap="none" fill>
-        <Text weight="bold" color={tone === 'danger' ? tone : 'text'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text size="caption" color="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
+      <TitledText weight="bold" color={tone === 'danger' ? tone : 'text'} subtitle={subtitle}>
+        {title}
+      </TitledText>
       <Forward size={20} color={useColors().muted} />
     </Tap>
   );

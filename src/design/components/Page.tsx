@@ -8,7 +8,7 @@ import { useArrows } from './arrows';
 import { IconButton } from './Button';
 import { FadeIn } from './FadeIn';
 import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { TitledText } from './TitledText';
 
 interface Props {
   title: string;
@@ -45,22 +45,16 @@ export function Page({
     >
       <Row style={styles.header}>
         {onBack && <IconButton icon={Back} label={t('common.back')} onPress={onBack} />}
-        <Column gap="none" fill>
-          <Text
-            role="heading"
-            size={onBack ? 'title' : 'display'}
-            weight="bold"
-            maxFontSizeMultiplier={1.4}
-            numberOfLines={3}
-          >
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text size="caption" color="muted" maxFontSizeMultiplier={1.4}>
-              {subtitle}
-            </Text>
-          ) : null}
-        </Column>
+        <TitledText
+          role="heading"
+          size={onBack ? 'title' : 'display'}
+          weight="bold"
+          maxFontSizeMultiplier={1.4}
+          numberOfLines={3}
+          subtitle={subtitle}
+        >
+          {title}
+        </TitledText>
         {actions}
       </Row>
       {scroll ? (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useWording } from '../../i18n';
 import { themed } from '../theme';
 import type { Tone } from '../tokens';
@@ -7,7 +7,7 @@ import { typeStyle, type TextSize, type Weight } from '../type';
 
 export type TextColor = Tone | 'text' | 'onAccent' | 'onHeader';
 
-interface Props extends TextProps {
+export interface TextProps extends NativeTextProps {
   size?: TextSize;
   weight?: Weight;
   color?: TextColor;
@@ -20,13 +20,21 @@ const USUAL_WEIGHT: Partial<Record<TextSize, Weight>> = {
   heading: 'bold',
 };
 
-export function Text({ size = 'body', weight, color = 'text', center, style, ...rest }: Props): ReactNode {
+export function Text({
+  size = 'body',
+  weight,
+  color = 'text',
+  center,
+  maxFontSizeMultiplier = 2,
+  style,
+  ...rest
+}: TextProps): ReactNode {
   const { language } = useWording();
   const styles = useStyles();
   const type = typeStyle(size, weight ?? USUAL_WEIGHT[size] ?? 'regular', language);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...rest}
       style={[type, styles.base, styles[color], center && styles.center, style]}
     />

@@ -3,28 +3,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themed, useColors } from '../theme';
 import { corner } from '../tokens';
-import { Column } from './Layout';
 import { Tap } from './Tap';
-import { Text } from './Text';
+import { TitledText } from './TitledText';
 
 export interface ToggleProps {
   label: string;
   hint?: string;
   value: boolean;
   onChange(value: boolean): unknown;
-}
-
-function Words({ label, hint }: Pick<ToggleProps, 'label' | 'hint'>): ReactNode {
-  return (
-    <Column gap="none" fill>
-      <Text weight="semibold">{label}</Text>
-      {hint ? (
-        <Text size="caption" color="muted">
-          {hint}
-        </Text>
-      ) : null}
-    </Column>
-  );
 }
 
 /** A switch whose whole row is the target. */
@@ -39,7 +25,9 @@ export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactNode
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <Words label={label} hint={hint} />
+      <TitledText weight="semibold" subtitle={hint}>
+        {label}
+      </TitledText>
       <View style={[styles.track, value && styles.trackOn]}>
         <View style={styles.thumb} />
       </View>
@@ -62,7 +50,9 @@ export function Checkbox({ label, hint, value, onChange }: ToggleProps): ReactNo
       <View style={[styles.box, value && styles.boxOn]}>
         {value && <Check size={18} strokeWidth={3} color={colors.onAccent} />}
       </View>
-      <Words label={label} hint={hint} />
+      <TitledText weight="semibold" subtitle={hint}>
+        {label}
+      </TitledText>
     </Tap>
   );
 }

@@ -5,7 +5,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactNode } from 'react';
 import { MODES } from '../../core/settings';
-import { Column, IconTile, Tap, Text, themed, useColors } from '../../design';
+import { Column, IconTile, Tap, TitledText, themed, useColors } from '../../design';
 import { useWording } from '../../i18n';
 import { useChangeSettings, useSettings } from '../../runtime';
 
@@ -32,12 +32,9 @@ export function ModeChoices(): ReactNode {
             style={[styles.option, chosen && styles.chosen]}
           >
             <IconTile icon={ICONS[mode]} />
-            <Column gap="none" fill>
-              <Text weight="bold">{t(`mode.${mode}`)}</Text>
-              <Text size="caption" color="muted">
-                {t(`mode.${mode}Hint`)}
-              </Text>
-            </Column>
+            <TitledText weight="bold" subtitle={t(`mode.${mode}Hint`)}>
+              {t(`mode.${mode}`)}
+            </TitledText>
             {chosen ? <CircleCheck color={colors.accent} /> : <Circle color={colors.border} />}
           </Tap>
         );
