@@ -73,6 +73,7 @@ test('two months of hormones keep their figures over flights, weeks away and a n
   await newPage.addInitScript(() => sessionStorage.setItem('dev.lazy', '1'));
   await moved.launch('2027-03-04 08:00');
   await chooseFile(newPage, 'Restore from backup', file);
+  await expect(moved.button(/^(Merge|Replace)/)).toHaveText([/^Replace/]);
   await moved.tap(/^Replace/);
   await newPage.getByRole('checkbox').click();
   for (const step of ['Continue', 'Continue', 'Allow reminders']) await moved.tap(step);

@@ -1,6 +1,6 @@
 import { groupBy, sortBy } from '../lists';
-import { isDaily } from '../medications/schedule';
-import { HOUR, type Instant, type Moment } from '../time';
+import { doseTimes, isDaily } from '../medications/schedule';
+import { HOUR, addDays, type Instant, type Moment } from '../time';
 import { isRiskyToTake, type Course } from './course';
 import { isLogged, type Dose } from './dose';
 
@@ -18,11 +18,19 @@ export interface AgendaSlot {
 /** How long a logged dose keeps its place on Today, so that Undo is at hand. */
 const UNDO_WINDOW = HOUR / 4;
 
-function isOnAgenda({ course, dose }: AgendaItem, { now, today }: Moment): boolean {
+/** Whether a later dose has fallen due, stored or not: the days between an export and its import have none. */
+function isOvertaken({ course: { medication, doses }, dose }: AgendaItem, { now, today, zone }: Moment): boolean {
+  if (doses.findLast((other) => other.scheduledAt <= now) !== dose) return true;
+  const between = doseTimes(medication, { from: addDays(dose.localDate, 1), to: addDays(today, -1) }, zone);
+  return [...between].some(({ scheduledAt }) => scheduledAt > Math.max(dose.scheduledAt, medication.updatedAt));
+}
+
+function isOnAgenda({ course, dose }: AgendaItem, moment: Moment): boolean {
+  const { now, today } = moment;
   if (dose.dismissed && !isLogged(dose)) return false;
   if (dose.localDate >= today) return dose.localDate === today;
   if (dose.status === 'pending') return true;
-  if (course.doses.findLast((other) => other.scheduledAt <= now) !== dose) return false;
+  if (isOvertaken({ course, dose }, moment)) return false;
   return isLogged(dose) ? now - (dose.updatedAt ?? 0) < UNDO_WINDOW : !isDaily(course.medication);
 }
 

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { tallyOf } from '../../core/backup/backup';
 import { Banner, Button, CardHeading, Checkbox, Column, Divider, LinkRow, Text } from '../../design';
 import { useWording, whenText } from '../../i18n';
-import { useMoment } from '../../runtime';
+import { useMoment, useSettings } from '../../runtime';
 import type { ImportWay } from './actions';
 import { TallyTable } from './TallyTable';
 import type { Offer } from './useImport';
@@ -23,6 +23,9 @@ export function ImportChoice({ offer: { fileName, backup, onPhone }, onChoose }:
   const [confirming, setConfirming] = useState(false);
   const [sure, setSure] = useState(false);
   const hasRecords = onPhone.medications + onPhone.doseEvents + onPhone.sessions > 0;
+  const { onboarded } = useSettings();
+  // On a new phone, Merge would only lose the file's settings.
+  const canMerge = hasRecords || onboarded;
 
   return (
     <>
@@ -56,13 +59,17 @@ export function ImportChoice({ offer: { fileName, backup, onPhone }, onChoose }:
         </>
       ) : (
         <>
-          <LinkRow
-            icon={Merge}
-            title={t('backup.merge')}
-            subtitle={t('backup.mergeHint')}
-            onPress={() => onChoose('merge')}
-          />
-          <Divider />
+          {canMerge && (
+            <>
+              <LinkRow
+                icon={Merge}
+                title={t('backup.merge')}
+                subtitle={t('backup.mergeHint')}
+                onPress={() => onChoose('merge')}
+              />
+              <Divider />
+            </>
+          )}
           <LinkRow
             icon={Replace}
             tone={hasRecords ? 'danger' : 'accent'}
