@@ -19,10 +19,15 @@ export interface AgendaSlot {
 const UNDO_WINDOW = HOUR / 4;
 
 /** Whether a later dose has fallen due, stored or not: the days between an export and its import have none. */
-function isOvertaken({ course: { medication, doses }, dose }: AgendaItem, { now, today, zone }: Moment): boolean {
+function isOvertaken(
+  { course: { medication, doses }, dose }: AgendaItem,
+  { now, today, zone }: Moment,
+): boolean {
   if (doses.findLast((other) => other.scheduledAt <= now) !== dose) return true;
   const between = doseTimes(medication, { from: addDays(dose.localDate, 1), to: addDays(today, -1) }, zone);
-  return [...between].some(({ scheduledAt }) => scheduledAt > Math.max(dose.scheduledAt, medication.updatedAt));
+  return [...between].some(
+    ({ scheduledAt }) => scheduledAt > Math.max(dose.scheduledAt, medication.updatedAt),
+  );
 }
 
 function isOnAgenda({ course, dose }: AgendaItem, moment: Moment): boolean {

@@ -44,7 +44,7 @@ function Day({ day, mark, selected, onSelect }: DayProps): ReactNode {
 }
 
 export function DoseCalendar({ month, selected, onSelect }: Props): ReactNode {
-  const { t, format } = useWording();
+  const { t } = useWording();
   const styles = useStyles();
   const query = useRecords(['dayMarks', month], async (db, moment) => {
     const dates = monthRange(month);

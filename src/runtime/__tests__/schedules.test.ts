@@ -2,8 +2,7 @@ import { startPhone } from '../../../test/phone';
 import { nextDose } from '../../core/doses/course';
 import { HOUR } from '../../core/time';
 import { loadCourses } from '../../db/courses';
-import { takeMissedDoses } from '../../db/doseLog';
-import { answerDoses } from '../../db/doseLog';
+import { takeMissedDoses, answerDoses } from '../../db/doseLog';
 
 const nextDue = (phone) =>
   phone.runtime.read(async (db, moment) =>

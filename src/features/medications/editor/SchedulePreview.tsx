@@ -7,7 +7,7 @@ import type { Schedule } from '../../../core/medications/medication';
 import { doseTimes } from '../../../core/medications/schedule';
 import { scheduleSchema } from '../../../core/medications/schema';
 import { addDays, weekdayOf, type LocalDate } from '../../../core/time';
-import { Column, Row, Text, WeekGrid, createReader, space, themed } from '../../../design';
+import { Column, Text, WeekGrid, createReader, space, themed } from '../../../design';
 import { scheduleSpanText, scheduleText, useWording, whenText } from '../../../i18n';
 import { useMoment } from '../../../runtime';
 import { readSchedule, type MedicationForm, type MedicationValues } from './values';
