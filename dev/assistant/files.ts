@@ -1,7 +1,7 @@
 // Paths are relative to the project's root, where npm and Jest run.
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import type { EntryId, Knowledge, NamedPeriod } from '../../src/core/assistant';
-import { LANGUAGES, type Language } from '../../src/core/languages';
+import type { Language } from '../../src/core/languages';
 import type { Mode } from '../../src/core/settings';
 
 export type QuestionSet = 'tuning' | 'held-out';
@@ -16,14 +16,8 @@ export interface LabelledQuestion {
 
 export const ASKED_ON = '2027-01-07';
 
-const knowledgePath = (language: Language): string => `src/content/knowledge/${language}.jsonc`;
-
-export function writtenLanguages(): Language[] {
-  return LANGUAGES.filter((language) => existsSync(knowledgePath(language)));
-}
-
 export function readKnowledge(language: Language): Knowledge {
-  return JSON.parse(readFileSync(knowledgePath(language), 'utf8'));
+  return JSON.parse(readFileSync(`src/content/knowledge/${language}.jsonc`, 'utf8'));
 }
 
 export function readQuestions(language: Language, set: QuestionSet): LabelledQuestion[] {

@@ -1,6 +1,7 @@
 import { sortBy } from '../lists';
 import type { Mode } from '../settings';
 import { cueStrength, DECISIVE } from './cues';
+import { overlookedDanger, URGENT_ENTRIES } from './danger';
 import { ENTRIES, isUrgent } from './entries';
 import { ENTRY_IDS, type EntryId } from './entryIds';
 import { MEDICAL } from './language/concepts';
@@ -10,8 +11,6 @@ export interface Candidate {
   id: EntryId;
   score: number;
 }
-
-const SAFETY_ORDER: EntryId[] = ['self-harm', 'overdose', 'emergency', 'call-unit'];
 
 // All on the scale of similarity, which runs from 0 to 1.
 const LOWEST_SCORE = 0.27;
@@ -60,15 +59,11 @@ function narrow(topic: EntryId, { concepts }: Reading): EntryId {
 export function choose(reading: Reading, mode: Mode): EntryId {
   if (reading.chip) return reading.chip;
   const isDecided = (id: EntryId): boolean => cueStrength(id, reading.concepts) === DECISIVE;
-  const urgent = SAFETY_ORDER.find(isDecided);
+  const urgent = URGENT_ENTRIES.find(isDecided);
   if (urgent) return urgent;
 
   const best = rank(reading, mode).find(({ score }) => score >= LOWEST_SCORE)?.id ?? 'fallback';
   if (isUrgent(best)) return best;
   if (isDecided('dosing-request')) return 'dosing-request';
-  // A symptom that no entry accounts for is not left to the fallback.
-  if (best === 'fallback' && !reading.concepts.has('offTopic')) {
-    return SAFETY_ORDER.find((id) => cueStrength(id, reading.concepts) > 0) ?? best;
-  }
-  return narrow(best, reading);
+  return overlookedDanger(reading, best) ?? narrow(best, reading);
 }

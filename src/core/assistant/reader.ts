@@ -1,7 +1,8 @@
 import { groupBy } from '../lists';
 import type { LocalDate } from '../time';
+import { alarmOf } from './alarm';
 import { ENTRIES, topicOf } from './entries';
-import { ENTRY_IDS, isRecordEntry, type EntryId } from './entryIds';
+import { ENTRY_IDS, type EntryId } from './entryIds';
 import type { Knowledge } from './knowledge';
 import type { Concept } from './language/concepts';
 import { createLexicon, gapsBetween } from './language/lexicon';
@@ -9,9 +10,11 @@ import { createPeriodReader, type NamedPeriod } from './language/periods';
 import type { Found } from './language/phrases';
 import { readNumbers } from './language/readings';
 import { createNormaliser } from './language/spelling';
+import { createTypingCheck } from './language/typing';
 import { medicationsNamed, type NamedMedication } from './medicationNames';
 import { createSimilarityIndex, featuresOf, type Features } from './similarity';
 import { strangenessOf } from './strangeness';
+import { createWording } from './wording';
 
 export const MAX_QUESTION_LENGTH = 500;
 
@@ -26,6 +29,8 @@ export interface Reading {
   similarity: Map<EntryId, number>;
   /** The share of the question that neither the lexicon nor the entry's wording explains. */
   strangeness: (id: EntryId) => number;
+  /** Above 0 when the question sounds more like an emergency than like anything else. */
+  alarm: () => number;
   period: NamedPeriod | null;
   medicationIds: string[];
 }
@@ -57,27 +62,18 @@ export function createReader(knowledge: Knowledge): Reader {
   const describe = (text: string, found: Found<Concept>[]): Features =>
     featuresOf(gapsBetween(text, found.filter(isFiller)).join('').trim(), conceptsOf(found), spelling.grams);
   const groups = groupBy(examples, ({ id }) => (ENTRIES[id].narrows ? topicOf(id) : id));
+  const byEntry = new Map([...groups].map(([id, group]) => [id, group.map(({ text }) => text)]));
   const compare = createSimilarityIndex(
-    new Map(
-      [...groups].map(([id, group]) => [id, group.map(({ text }) => describe(text, lexicon.find(text)))]),
-    ),
+    new Map([...byEntry].map(([id, texts]) => [id, texts.map((text) => describe(text, lexicon.find(text)))])),
   );
-
-  const allWording = ` ${examples.flatMap(({ id, text }) => (id === 'fallback' ? [] : text)).join(' ')} `;
-  const wordings = new Map<EntryId, string>();
-  function wordingOf(id: EntryId): string {
-    const wording =
-      wordings.get(id) ??
-      ` ${[...(groups.get(id) ?? []).map(({ text }) => text), ...normalise(isRecordEntry(id) ? [] : [entries[id].answer])].join(' ')} `;
-    wordings.set(id, wording);
-    return wording;
-  }
+  const wording = createWording(knowledge, byEntry, lexicon, normalise);
+  const asTyped = createTypingCheck(spelling, normalise, wording.prose);
 
   return (wholeQuestion, today, medications) => {
     const question = wholeQuestion.slice(0, MAX_QUESTION_LENGTH);
     const [typed = ''] = normalise([question]);
     const text = lexicon.correct(typed);
-    const found = lexicon.find(text);
+    const found = lexicon.find(text, asTyped(question, text));
     const period = readPeriod(text, today);
     const medicationIds = medicationsNamed(typed, medications, lexicon, normalise);
 
@@ -85,14 +81,15 @@ export function createReader(knowledge: Knowledge): Reader {
     if (period && 'days' in period) concepts.add('period');
     if (medicationIds.length > 0) concepts.add('drugName');
 
-    const strangeness = strangenessOf(text, found, spelling, allWording);
+    const strangeness = strangenessOf(text, found, spelling, wording.onTopic);
     return {
       text,
       found,
       chip: chips.get(typed),
       concepts,
       similarity: compare(describe(text, found)),
-      strangeness: (id) => strangeness(wordingOf(id)),
+      strangeness: (id) => strangeness(wording.ofEntry(id)),
+      alarm: () => alarmOf(text, spelling.grams, wording.tones()),
       period,
       medicationIds,
     };

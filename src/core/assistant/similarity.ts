@@ -7,6 +7,8 @@ export type Features = number[];
 /** How like each label's examples the features are, from 0 to 1. */
 export type SimilarityIndex<Label> = (features: Features) => Map<Label, number>;
 
+const { imul } = Math;
+
 const HASH_BITS = 17;
 const CONCEPT_SLOTS = new Map<Concept, number>(WORD_CONCEPTS.map((concept, slot) => [concept, slot]));
 const FIRST_GRAM_SLOT = WORD_CONCEPTS.length;
@@ -16,7 +18,7 @@ const CONCEPT_WEIGHT = 2.5;
 
 function gramSlot(text: string, start: number, length: number): number {
   let hash = length;
-  for (let at = start; at < start + length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x9e3779b1);
+  for (let at = start; at < start + length; at++) hash = imul(hash ^ text.charCodeAt(at), 0x9e3779b1);
   return FIRST_GRAM_SLOT + (hash >>> (32 - HASH_BITS));
 }
 

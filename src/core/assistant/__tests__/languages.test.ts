@@ -1,9 +1,10 @@
-import { readKnowledge, readQuestions, writtenLanguages } from '../../../../dev/assistant/files';
+import { readKnowledge, readQuestions } from '../../../../dev/assistant/files';
 import { grade } from '../../../../dev/assistant/grade';
 import { problemsOf } from '../../../../dev/assistant/validate';
+import { LANGUAGES } from '../../languages';
 import { createMatcher } from '..';
 
-describe.each(writtenLanguages())('%s', (language) => {
+describe.each(LANGUAGES)('%s', (language) => {
   const knowledge = readKnowledge(language);
 
   test('is complete, shows the same figures as English and resolves every chip', () => {

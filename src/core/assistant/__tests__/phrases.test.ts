@@ -2,7 +2,15 @@ import { createPhraseFinder } from '../language/phrases';
 import { createNormaliser } from '../language/spelling';
 
 function tagsIn(text, lists, settings) {
-  const spelling = { spaces: true, grams: [3], prefixes: '', suffixes: '', rewrites: '', ...settings };
+  const spelling = {
+    spaces: true,
+    accents: false,
+    grams: [3],
+    prefixes: '',
+    suffixes: '',
+    rewrites: '',
+    ...settings,
+  };
   const normalise = createNormaliser(spelling);
   const { find } = createPhraseFinder(Object.entries(lists), spelling, normalise);
   return find(normalise([text])[0]).map(({ tag }) => tag);

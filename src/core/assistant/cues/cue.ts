@@ -14,13 +14,14 @@ export type Cues = Partial<Record<EntryId, Cue[]>>;
 
 /** The strength at which an urgent or dosing cue settles the answer without any scoring. */
 export const DECISIVE = 4;
+export const STRONG = 3;
 
 const ofStrength =
   (strength: number) =>
   (...terms: Term[]): Cue => ({ strength, terms });
 export const hint = ofStrength(1);
 export const likely = ofStrength(2);
-export const strong = ofStrength(3);
+export const strong = ofStrength(STRONG);
 export const decisive = ofStrength(DECISIVE);
 
 export function no(...none: Concept[]): Term {
@@ -32,10 +33,10 @@ export function strengthOf(cues: Cue[] | undefined, concepts: ReadonlySet<Concep
   const has = (concept: Concept): boolean => concepts.has(concept);
   const holds = (term: Term): boolean => {
     if (typeof term === 'string') return has(term);
-    return Array.isArray(term) ? term.some(has) : !term.none.some(has);
+    return 'none' in term ? !term.none.some(has) : term.some(has);
   };
-  return Math.max(
+  return (cues ?? []).reduce(
+    (best, { strength, terms }) => (strength > best && terms.every(holds) ? strength : best),
     0,
-    ...(cues ?? []).filter(({ terms }) => terms.every(holds)).map(({ strength }) => strength),
   );
 }

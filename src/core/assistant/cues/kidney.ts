@@ -89,6 +89,7 @@ export const KIDNEY_CUES: Cues = {
   ],
   'fluid-management': [
     strong('fluidLimit'),
+    decisive('cramp', SESSION, no(...ONE_NUTRIENT, 'exercise', ...LOOKING_BACK)),
     strong(
       'fluid',
       ['mayI', 'control', 'daily', 'tooMany', 'swollen'],

@@ -46,13 +46,18 @@ export const MEDICINE_CUES: Cues = {
     likely('remaining', 'howMuch'),
   ],
   'medication-list': [
-    strong(['list', 'summary'], ['medicine', 'pill', 'hormone'], no('today', 'sideEffect', 'month')),
+    strong(
+      ['list', 'summary'],
+      ['medicine', 'pill', 'hormone'],
+      no('today', 'sideEffect', 'month', 'atOnce', 'together'),
+    ),
     likely(['which', 'record'], ['medicine', 'pill'], no('today', 'next', 'when')),
     hint(['list', 'which'], DOSING),
   ],
   'missed-dose': [
     decisive(['forget', 'miss'], DOSING, ['whatToDo', 'mayI'], no('spoil')),
     strong(['forget', 'miss'], DOSING, no('spoil', 'period', 'month', 'howMuch', 'rate')),
+    strong('miss', ['injection', 'patch'], no('month', 'howMuch', 'rate', 'adherent')),
     likely(['forget', 'miss'], DOSING),
     hint(['forget', 'miss'], NOT_SESSIONS),
   ],
@@ -69,6 +74,7 @@ export const MEDICINE_CUES: Cues = {
   interactions: [
     decisive('interact', [...DRUG, 'substance']),
     decisive('together', 'substance', DRUG),
+    decisive(['together', 'atOnce'], 'mayI', 'list', DRUG, no('store', 'travel')),
     strong(['together', 'substance'], DRUG),
     likely('substance', ['take', 'together']),
     likely('mayI', 'drugName', no('adjust', 'stop', 'howMuch', 'dose', 'milligram')),

@@ -89,16 +89,16 @@ const URGENCY = [
   'selfHarm',
   'living',
   'despair',
+  'death',
+  'hoard',
+  'emptied',
   'overdose',
   'tooMany',
   'byMistake',
-  'child',
-  'relative',
   'responsive',
   'crisis',
   'acuteIllness',
   'urgentSign',
-  'inGeneral',
   'sudden',
   'severe',
   'cannot',
@@ -123,7 +123,22 @@ const URGENCY = [
   'belly',
   'sightOrSpeech',
   'thrill',
+  'body',
+  'excreta',
+  'discoloured',
+  'rash',
+  'cramp',
+  'confused',
+  'injury',
+  'unwell',
+  'plea',
+  'poison',
+  'sedative',
+  'twice',
+  'atOnce',
 ] as const;
+const CIRCUMSTANCES = ['child', 'relative', 'inGeneral', 'intent'] as const;
+const MEASURES = ['sugar', 'temperature', 'oxygen', 'largeNumber', 'unit'] as const;
 
 /** Meanings shared by all languages. Each language file lists its own words for them. */
 export const WORD_CONCEPTS = [
@@ -136,12 +151,14 @@ export const WORD_CONCEPTS = [
   ...HORMONES,
   ...KIDNEYS,
   ...URGENCY,
+  ...CIRCUMSTANCES,
+  ...MEASURES,
 ] as const;
 
 export type WordConcept = (typeof WORD_CONCEPTS)[number];
 
 /** Read from the numbers in a question. */
-export type NumberConcept = 'manyPills' | 'pressure' | 'extremePressure' | 'extremePotassium';
+export type NumberConcept = 'manyPills' | 'tenfold' | 'pressure' | 'extremePressure' | 'extremeReading';
 
 export type Concept = WordConcept | NumberConcept;
 
@@ -151,6 +168,35 @@ export const DRUG: Concept[] = ['medicine', 'pill', 'dose', ...NAMED_DRUG];
 export const DRUG_OR_FORM: Concept[] = [...DRUG, 'injection', 'patch'];
 export const DIALYSIS: Concept[] = ['dialysis', 'hemo', 'peritoneal'];
 export const RENAL: Concept[] = ['kidney', 'access', ...DIALYSIS];
+
+export const ENQUIRY: Concept[] = ['when', 'howMuch', 'howLong', 'howTo', 'explain'];
+export const HYPOTHETICAL: Concept[] = ['inGeneral', 'warning', 'sideEffect'];
+export const AILMENT: Concept[] = [
+  'pain',
+  'bleed',
+  'swollen',
+  'numb',
+  'dizzy',
+  'vomit',
+  'fever',
+  'confused',
+  'unwell',
+];
+export const BODY: Concept[] = [
+  'chest',
+  'breath',
+  'heart',
+  'head',
+  'face',
+  'limb',
+  'belly',
+  'sightOrSpeech',
+  'access',
+  'body',
+];
+
+/** Concepts whose phrases show how an emergency is worded. */
+export const ALARMING = new Set<Concept>(URGENCY);
 
 /** Concepts that show by themselves that a question is about health. */
 export const MEDICAL: Concept[] = [

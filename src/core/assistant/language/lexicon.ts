@@ -1,14 +1,26 @@
 import type { Knowledge } from '../knowledge';
 import { WORD_CONCEPTS, type Concept } from './concepts';
-import { createPhraseFinder, type Found } from './phrases';
+import { createPhraseFinder, type Found, type PhraseFinder } from './phrases';
 import type { Normalise, PhraseList } from './spelling';
 import { isTypoOf } from './typos';
 
-export interface Lexicon {
-  find: (text: string) => Found<Concept>[];
+export interface Lexicon extends PhraseFinder<Concept> {
   /** Replaces each unknown word that is one slip away from a known one. */
   correct: (text: string) => string;
 }
+
+/** Technical terms, which are seldom found by chance where a script has no spaces. */
+const TERMS: Concept[] = ['egfr', 'bloodTest', 'ultrafiltration', 'anemia', 'boneMineral'];
+
+/** Whether a phrase takes its first characters from the end of a longer term. */
+const borrowsFromTerm = ({ start, end }: Found<Concept>, all: Found<Concept>[]): boolean =>
+  all.some(
+    (term) =>
+      term.start < start &&
+      start < term.end &&
+      term.end - term.start > end - start &&
+      TERMS.includes(term.tag),
+  );
 
 /** `examples` are normalised texts whose words count as correctly spelled. */
 export function createLexicon(
@@ -21,16 +33,27 @@ export function createLexicon(
     ['month', [periods.thisMonth, periods.lastMonth, ...periods.monthNames].join('|')],
     ['period', Object.values(periods.spans).join('|')],
   ];
-  const { phrases, find } = createPhraseFinder(lists, spelling, normalise);
-  const known = new Set(phrases.concat(examples).join(' ').split(' '));
+  const { phrasesWhere, find } = createPhraseFinder(lists, spelling, normalise);
+  const known = new Set(
+    phrasesWhere(() => true)
+      .concat(examples)
+      .join(' ')
+      .split(' '),
+  );
   const vocabulary = [...known];
 
   function correctWord(typed: string): string {
     if (known.has(typed) || find(typed).length > 0) return typed;
-    return vocabulary.find((word) => isTypoOf(typed, word)) ?? typed;
+    // An off-topic word can silence an urgent answer, so it is never guessed.
+    const isOnTopic = (word: string): boolean => find(word).every(({ tag }) => tag !== 'offTopic');
+    return vocabulary.find((word) => isTypoOf(typed, word) && isOnTopic(word)) ?? typed;
   }
 
-  return { find, correct: (text) => text.split(' ').map(correctWord).join(' ') };
+  return {
+    phrasesWhere,
+    find: (text, isMeant) => find(text, isMeant).filter((found, _, all) => !borrowsFromTerm(found, all)),
+    correct: (text) => text.split(' ').map(correctWord).join(' '),
+  };
 }
 
 /** What remains of a text around the found phrases, each of which takes the space after it along. */

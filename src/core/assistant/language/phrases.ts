@@ -1,4 +1,5 @@
 import { phrasesOf, type Normalise, type PhraseList, type Spelling } from './spelling';
+import { isMeantHoweverTyped, type IsMeant } from './typing';
 
 export interface Found<Tag> {
   tag: Tag;
@@ -7,13 +8,15 @@ export interface Found<Tag> {
 }
 
 export interface PhraseFinder<Tag> {
-  phrases: string[];
+  /** The normalised phrases of the tags that pass the test. */
+  phrasesWhere: (test: (tag: Tag) => boolean) => string[];
   /** The listed phrases in a normalised text. A phrase hides the shorter ones inside it. */
-  find: (text: string) => Found<Tag>[];
+  find: (text: string, isMeant?: IsMeant) => Found<Tag>[];
 }
 
 interface Phrase<Tag> {
   tag: Tag;
+  source: string;
   text: string;
   openStart: boolean;
   openEnd: boolean;
@@ -26,7 +29,7 @@ const SHORTEST_WITH_AFFIX = 3;
 const KEY_LENGTH = 3;
 
 const isLatin = (code: number): boolean => code < 128;
-const extendKey = (key: number, code: number): number => (Math.imul(key, 65599) + code) & 0x3fffffff;
+const extendKey = (key: number, code: number): number => (key * 1021 + code) & 0x3fffffff;
 
 function keyOf(text: string): number {
   let key = 0;
@@ -71,7 +74,7 @@ export function createPhraseFinder<Tag>(
     const openStart = source.startsWith('*') || !(spaces || isLatin(text.charCodeAt(0)));
     const openEnd = source.endsWith('*') || !(spaces || isLatin(text.charCodeAt(text.length - 1)));
     const key = keyOf(text);
-    byOpening.set(key, { tag, text, openStart, openEnd, next: byOpening.get(key) });
+    byOpening.set(key, { tag, source, text, openStart, openEnd, next: byOpening.get(key) });
   });
 
   function fits(text: string, start: number, phrase: Phrase<Tag>): boolean {
@@ -83,20 +86,22 @@ export function createPhraseFinder<Tag>(
     return (!before || prefixes.has(before)) && (!after || suffixes.has(after));
   }
 
-  function collectAt(text: string, start: number, all: Found<Tag>[]): void {
+  function collectAt(text: string, start: number, all: Found<Tag>[], isMeant: IsMeant): void {
     let key = 0;
     for (let at = start; at < start + KEY_LENGTH && at < text.length; at++) {
       key = extendKey(key, text.charCodeAt(at));
       for (let phrase = byOpening.get(key); phrase; phrase = phrase.next) {
-        if (fits(text, start, phrase)) all.push({ tag: phrase.tag, start, end: start + phrase.text.length });
+        if (!fits(text, start, phrase)) continue;
+        const end = start + phrase.text.length;
+        if (isMeant(phrase.source, start, end)) all.push({ tag: phrase.tag, start, end });
       }
     }
   }
 
-  function find(text: string): Found<Tag>[] {
+  function find(text: string, isMeant: IsMeant = isMeantHoweverTyped): Found<Tag>[] {
     const all: Found<Tag>[] = [];
     for (let start = 0; start < text.length; start++) {
-      if (text.charCodeAt(start) !== SPACE) collectAt(text, start, all);
+      if (text.charCodeAt(start) !== SPACE) collectAt(text, start, all, isMeant);
     }
     const found = outermost(all.sort((a, b) => a.start - b.start || b.end - a.end));
     return spaces
@@ -104,5 +109,8 @@ export function createPhraseFinder<Tag>(
       : found;
   }
 
-  return { phrases, find };
+  const phrasesWhere = (test: (tag: Tag) => boolean): string[] =>
+    written.map(({ tag }, index) => (test(tag) && phrases[index]) || '').filter(Boolean);
+
+  return { phrasesWhere, find };
 }

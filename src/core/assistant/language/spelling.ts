@@ -6,6 +6,8 @@ export type PhraseList = string;
 export interface Spelling {
   /** False where spaces are absent or unreliable: they are dropped, and a phrase matches anywhere. */
   spaces: boolean;
+  /** True where accents tell many words apart, so that those typed are respected. */
+  accents: boolean;
   /** The lengths of the character n-grams that questions are compared by. */
   grams: number[];
   /** Clitics and endings that may be attached to any listed word. */
@@ -18,7 +20,7 @@ export interface Spelling {
 /** Brings texts to the form they are compared in. It takes many at once because that is far quicker. */
 export type Normalise = (texts: string[]) => string[];
 
-const SEPARATORS = /[^a-z0-9%\n\u0621-\u06d3\u0e01-\u0e4e\u3041-\u30fa\u30fc\u3131-\ud7a3]+/g;
+const SEPARATORS = /[^a-z0-9%\n\u0621-\u06d3\u0e01-\u0e4e\u3005\u3041-\u30fa\u30fc\u3131-\ud7a3]+/g;
 
 export function phrasesOf(list: PhraseList): string[] {
   return list.split('|').filter(Boolean);
