@@ -1,14 +1,15 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState, type ReactNode } from 'react';
 import { futureDoses, type ComingDose } from '../../core/doses/calendar';
-import type { Course } from '../../core/doses/course';
-import { isLogged, slotKey } from '../../core/doses/dose';
+import { isLogged, slotKey, type Dose } from '../../core/doses/dose';
+import { isDaily } from '../../core/medications/schedule';
 import { timeAt, type LocalDate } from '../../core/time';
 import { takeMissedDoses } from '../../db/doseLog';
 import { dosesOn } from '../../db/doses';
-import { Button, Card, CardHeading, Column, Loaded, Row, Text, useNotices } from '../../design';
+import { currentMedications } from '../../db/medications';
+import { Button, Card, CardHeading, Loaded, Row, Text, TitledText, useNotices } from '../../design';
 import { amountText, medicationTitle, useWording } from '../../i18n';
-import { useCourses, useMoment, useRecords, useWrite } from '../../runtime';
+import { useMoment, useRecords, useWrite } from '../../runtime';
 import { DoseBadge } from './DoseBadge';
 import { DoseRow } from './DoseRow';
 
@@ -53,28 +54,24 @@ function StoredDoses({ date }: { date: LocalDate }): ReactNode {
   );
 }
 
-function ComingRow({ dose, courses }: { dose: ComingDose; courses: Course[] }): ReactNode {
+function ComingRow({ dose, stored }: { dose: ComingDose; stored?: Dose }): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const { zone } = useMoment();
   const { medication, scheduledAt } = dose;
   const title = medicationTitle(medication, wording);
-  // A flight west can turn a date that already has logs into tomorrow.
-  const logged = courses
-    .find((course) => course.medication === medication)
-    ?.doses.find((held) => isLogged(held) && slotKey(held) === slotKey(dose));
-  if (logged) return <DoseRow title={title} dose={logged} medication={medication} />;
+  // An injection can be given early, and a flight west can turn a date with logs into tomorrow.
+  if (stored && (!isDaily(medication) || isLogged(stored)))
+    return <DoseRow title={title} dose={stored} medication={medication} />;
+  const amount = amountText(medication.doseAmount, medication.doseUnit, wording);
   return (
     <Row>
-      <Column gap="none" fill>
-        <Text weight="bold">{title}</Text>
-        <Text size="caption" color="muted">
-          {t('common.pair', {
-            first: format.time(timeAt(scheduledAt, zone)),
-            second: amountText(medication.doseAmount, medication.doseUnit, wording),
-          })}
-        </Text>
-      </Column>
+      <TitledText
+        weight="bold"
+        subtitle={t('common.pair', { first: format.time(timeAt(scheduledAt, zone)), second: amount })}
+      >
+        {title}
+      </TitledText>
       <DoseBadge status="pending" />
     </Row>
   );
@@ -82,20 +79,24 @@ function ComingRow({ dose, courses }: { dose: ComingDose; courses: Course[] }): 
 
 function FutureDoses({ date }: { date: LocalDate }): ReactNode {
   const { t } = useWording();
-  const moment = useMoment();
+  const query = useRecords(['futureDoses', date], async (db, moment) => {
+    const entries = await dosesOn(db, date);
+    return futureDoses(await currentMedications(db), { from: date, to: date }, moment).map((dose) => ({
+      dose,
+      stored: entries.find(
+        (entry) => entry.medication.id === dose.medication.id && slotKey(entry.dose) === slotKey(dose),
+      )?.dose,
+    }));
+  });
   return (
-    <Loaded query={useCourses()}>
-      {(courses) => {
-        const doses = futureDoses(
-          courses.map(({ medication }) => medication),
-          { from: date, to: date },
-          moment,
-        );
-        if (doses.length === 0) return <Text color="muted">{t('history.noDoses')}</Text>;
-        return doses.map((dose) => (
-          <ComingRow key={`${dose.medication.id} ${slotKey(dose)}`} dose={dose} courses={courses} />
-        ));
-      }}
+    <Loaded query={query}>
+      {(rows) =>
+        rows.length === 0 ? (
+          <Text color="muted">{t('history.noDoses')}</Text>
+        ) : (
+          rows.map((row) => <ComingRow key={`${row.dose.medication.id} ${slotKey(row.dose)}`} {...row} />)
+        )
+      }
     </Loaded>
   );
 }

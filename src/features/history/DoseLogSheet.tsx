@@ -34,7 +34,6 @@ interface Props {
   onClose(): void;
 }
 
-const CHOICES = ['taken', 'skipped', 'missed'] as const;
 const answerSchema = z.object({ status: z.enum(DOSE_STATUSES), takenAt: z.number().optional() });
 
 export function DoseLogSheet({ dose, medication, status = dose.status, onClose }: Props): ReactNode {
@@ -64,6 +63,7 @@ export function DoseLogSheet({ dose, medication, status = dose.status, onClose }
     },
     resolver: typedResolver(answerSchema, wording, toAnswer),
   });
+  const choices: DoseStatus[] = ['taken', 'skipped', dose.scheduledAt > moment.now ? 'pending' : 'missed'];
   const taken = useWatch({ control, name: 'status' }) === 'taken';
 
   async function save(answer: DoseAnswer): Promise<void> {
@@ -81,7 +81,7 @@ export function DoseLogSheet({ dose, medication, status = dose.status, onClose }
         control={control}
         name="status"
         label={t('history.status')}
-        options={CHOICES.map((value) => ({ value, label: t(`dose.status.${value}`) }))}
+        options={choices.map((value) => ({ value, label: t(`dose.status.${value}`) }))}
       />
       {taken && (
         <>
