@@ -28,6 +28,7 @@ export { LeaveGuard } from './forms/LeaveGuard';
 export { PickerContext } from './forms/PickerButton';
 export { TextBox } from './forms/TextBox';
 export { createReader, typedResolver, type Reader } from './forms/typedResolver';
+export { useRefusal } from './forms/useRefusal';
 export { themed, useColors, useDark } from './theme';
 export { TARGET, corner, space, type Colors, type Tone } from './tokens';
 export { FONT_FILES } from './type';

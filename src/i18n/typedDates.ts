@@ -35,7 +35,7 @@ export function readDate(text: string, format: Format): LocalDate | null {
 const lettersOf = (text: string): string =>
   plainDigits(text)
     .toLowerCase()
-    .replace(/[\d\s:.]/g, '');
+    .replace(/[\d\s:.,]/g, '');
 const HOUR_WORDS = /^(|h|g|uhr|giờ|น|時|時分|点|点分|시|시분)$/;
 
 export function uses24Hours(format: Format): boolean {

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Medication } from '../../core/medications/medication';
-import { Column, IconTile, Row, Text } from '../../design';
+import { IconTile, Row, TitledText } from '../../design';
 import { medicationTitle, useWording } from '../../i18n';
 import { formIcon } from './formIcon';
 
@@ -14,12 +14,9 @@ export function MedicationHeading({
   return (
     <Row style={styles.row}>
       <IconTile icon={formIcon(medication.form)} />
-      <Column gap="none" fill>
-        <Text weight="bold">{medicationTitle(medication, wording)}</Text>
-        <Text size="caption" color="muted">
-          {detail}
-        </Text>
-      </Column>
+      <TitledText weight="bold" subtitle={detail}>
+        {medicationTitle(medication, wording)}
+      </TitledText>
       {children}
     </Row>
   );

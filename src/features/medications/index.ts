@@ -1,5 +1,4 @@
 export { AddMedicationButton } from './AddMedicationButton';
-export { nextDoseText, supplyText } from './courseText';
 export { MedicationEditor } from './editor/MedicationEditor';
 export { EditMedicationScreen } from './editor/screens';
 export type { MedicationForm } from './editor/values';

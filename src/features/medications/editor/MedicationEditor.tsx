@@ -3,7 +3,7 @@ import { useForm, useFormState } from 'react-hook-form';
 import type { Medication, MedicationInput } from '../../../core/medications/medication';
 import { medicationSchema } from '../../../core/medications/schema';
 import { addMedication, editMedication } from '../../../db/medicationChanges';
-import { BelowFold, Button, LeaveGuard, Page, typedResolver, useNotices } from '../../../design';
+import { BelowFold, Button, LeaveGuard, Page, typedResolver, useNotices, useRefusal } from '../../../design';
 import { useWording } from '../../../i18n';
 import { goBack, useMoment, useRuntime, useSettings, useWrite } from '../../../runtime';
 import { ExtrasCards } from './ExtrasCards';
@@ -34,6 +34,7 @@ export function MedicationEditor({
   const { remindByDefault } = useSettings();
   const write = useWrite();
   const notices = useNotices();
+  const refuse = useRefusal();
 
   const [id] = useState(() => medication?.id ?? device.newId());
   const [defaultValues] = useState(() => toValues(medication ?? draft, today, remindByDefault, format));
@@ -63,12 +64,7 @@ export function MedicationEditor({
     <Page
       title={t(medication ? 'medication.edit' : 'medication.add')}
       onBack={goBack}
-      footer={
-        <Button
-          label={t('common.save')}
-          onPress={form.handleSubmit(save, () => notices.fail(t('common.checkFields')))}
-        />
-      }
+      footer={<Button label={t('common.save')} onPress={form.handleSubmit(save, refuse)} />}
     >
       {above?.(form, fillIn)}
       <MedicineCard form={form} />
