@@ -77,11 +77,9 @@ test('check 3: a weekly injection has one reminder at its next 09:00, which lead
   await expect(banner).toBeHidden();
   await app.setClock('2027-01-07 09:11');
   await banner.getByRole('button', { name: 'Tidekeep reminder' }).click();
-  await app
-    .sheet()
-    .getByRole('button', { name: /^Take, Testosterone/ })
-    .click();
-  await expect(app.sheet().getByRole('button', { name: /^Undo/ })).toBeVisible();
+  await expect(app.text('Your reminder')).toBeVisible();
+  await app.tap(/^Take, Testosterone/);
+  await expect(app.button(/^Undo/)).toBeVisible();
   await page.goto('/');
   await expect(app.button(/^Adherence.*100%/)).toBeVisible();
 });
@@ -121,6 +119,19 @@ test('a swipe takes or skips, a double tap logs once, and Undo returns the stock
   await expect(app.text('In stock: 6 capsules')).toBeVisible();
   await swipe(-170);
   await expect(app.text(/^Skipped$/)).toBeVisible();
+});
+
+test('a patch changed early is logged from its own day, and is then not reminded', async ({ app }) => {
+  const sunday = Date.parse('2027-01-10T09:00+07:00');
+  const times = async () => (await app.reminders()).map(({ fireAt }) => fireAt);
+  await app.open('hrt', { mode: 'regular' });
+  expect(await times()).toContain(sunday);
+  await app.tab('History');
+  await app.choose(/January 10/);
+  await app.tap(/^Estradiol.*Due/);
+  await app.tap('Save');
+  await expect(app.button(/^Estradiol.*Taken/)).toBeVisible();
+  expect(await times()).not.toContain(sunday);
 });
 
 test('Today rolls over at midnight by itself', async ({ app, page }) => {

@@ -1,6 +1,5 @@
 export { AddSessionButton, SessionListActions } from './AddSessionButton';
 export { EditSessionScreen, NewSessionScreen } from './editor/screens';
 export { SessionList } from './list/SessionList';
-export { RemindedSession } from './RemindedSession';
 export { TodaySessions } from './today/TodaySessions';
 export { openSession } from './openSession';

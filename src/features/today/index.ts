@@ -1,3 +1,3 @@
 export { ReminderBanner } from './Banners';
-export { ReminderSheet } from './ReminderSheet';
+export { ReminderScreen } from './ReminderScreen';
 export { TodayScreen } from './TodayScreen';
