@@ -15,12 +15,13 @@ export interface Candidate {
 // All on the scale of similarity, which runs from 0 to 1.
 const LOWEST_SCORE = 0.27;
 const PER_CUE_STRENGTH = 0.13;
-const OWN_MODE_BONUS = 0.06;
-const GENERAL_ENTRY_BONUS = 0.03;
-const OFF_TOPIC_WEIGHT = 1.3;
+const OWN_MODE_BONUS = 0.08;
+const GENERAL_ENTRY_BONUS = 0.05;
+const OFF_TOPIC_WEIGHT = 1;
 const PENALTIES = {
-  medical: { base: 0, noCue: 0, strangeness: 0.15, offTopic: 0.15 },
-  other: { base: 0.08, noCue: 0.1, strangeness: 0.8, offTopic: 0.5 },
+  urgent: { base: 0.08, noCue: 0, strangeness: 0.15, offTopic: 0.15 },
+  medical: { base: 0.08, noCue: 0, strangeness: 0.2, offTopic: 0.4 },
+  other: { base: 0.13, noCue: 0.25, strangeness: 0.8, offTopic: 0.5 },
 };
 
 function modeBonus(id: EntryId, mode: Mode): number {
@@ -30,13 +31,13 @@ function modeBonus(id: EntryId, mode: Mode): number {
 
 /** Every entry that has patterns, best first. Without a medical word, unexplained words count heavily against. */
 export function rank({ concepts, similarity, strangeness }: Reading, mode: Mode): Candidate[] {
-  const isMedical = MEDICAL.some((concept) => concepts.has(concept));
+  const usual = MEDICAL.some((concept) => concepts.has(concept)) ? PENALTIES.medical : PENALTIES.other;
   const candidates = [...similarity].map(([id, likeness]) => {
     if (id === 'fallback') return { id, score: likeness * OFF_TOPIC_WEIGHT };
     const strength = cueStrength(id, concepts);
     const support = likeness + strength * PER_CUE_STRENGTH + modeBonus(id, mode);
     if (support < LOWEST_SCORE) return { id, score: 0 };
-    const penalty = isMedical || (isUrgent(id) && strength > 0) ? PENALTIES.medical : PENALTIES.other;
+    const penalty = isUrgent(id) && strength > 0 ? PENALTIES.urgent : usual;
     const doubt =
       penalty.base +
       (strength > 0 ? 0 : penalty.noCue) +

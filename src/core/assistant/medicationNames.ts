@@ -6,6 +6,7 @@ import { isTypoOf } from './language/typos';
 export interface NamedMedication {
   id: string;
   name: string;
+  form: string;
 }
 
 const SHORTEST_ABBREVIATION = 5;
@@ -17,6 +18,8 @@ const INGREDIENTS: Concept[] = [
   'phosphorus',
   'potassium',
 ];
+// "Pills" is left out, because people say it of all their medicines.
+const TELLING_FORMS = ['injection', 'patch'] as const;
 const LATIN = /^[a-z0-9]/;
 const TOO_SHORT_TO_NAME = /^(\d+|.{0,2})$/;
 
@@ -68,4 +71,17 @@ export function medicationsNamed(
         ),
     )
     .map(({ id }) => id);
+}
+
+/** Keeps to the form that a question mentions, among the named medications or else among all. */
+export function narrowedByForm(
+  named: string[],
+  medications: readonly NamedMedication[],
+  concepts: ReadonlySet<Concept>,
+): string[] {
+  const ofForm = medications
+    .filter(({ form }) => TELLING_FORMS.some((said) => said === form && concepts.has(said)))
+    .map(({ id }) => id)
+    .filter((id) => named.length === 0 || named.includes(id));
+  return ofForm.length > 0 ? ofForm : named;
 }

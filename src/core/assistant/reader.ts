@@ -11,7 +11,7 @@ import type { Found } from './language/phrases';
 import { readNumbers } from './language/readings';
 import { createNormaliser } from './language/spelling';
 import { createTypingCheck } from './language/typing';
-import { medicationsNamed, type NamedMedication } from './medicationNames';
+import { medicationsNamed, narrowedByForm, type NamedMedication } from './medicationNames';
 import { createSimilarityIndex, featuresOf, type Features } from './similarity';
 import { strangenessOf } from './strangeness';
 import { createWording } from './wording';
@@ -59,8 +59,12 @@ export function createReader(knowledge: Knowledge): Reader {
   );
   const readPeriod = createPeriodReader(periods, spelling, normalise);
 
-  const describe = (text: string, found: Found<Concept>[]): Features =>
-    featuresOf(gapsBetween(text, found.filter(isFiller)).join('').trim(), conceptsOf(found), spelling.grams);
+  const describe = (text: string, found: Found<Concept>[], implied: Concept[] = []): Features =>
+    featuresOf(
+      gapsBetween(text, found.filter(isFiller)).join('').trim(),
+      conceptsOf(found).concat(implied),
+      spelling.grams,
+    );
   const groups = groupBy(examples, ({ id }) => (ENTRIES[id].narrows ? topicOf(id) : id));
   const byEntry = new Map([...groups].map(([id, group]) => [id, group.map(({ text }) => text)]));
   const compare = createSimilarityIndex(
@@ -75,11 +79,11 @@ export function createReader(knowledge: Knowledge): Reader {
     const text = lexicon.correct(typed);
     const found = lexicon.find(text, asTyped(question, text));
     const period = readPeriod(text, today);
-    const medicationIds = medicationsNamed(typed, medications, lexicon, normalise);
+    const named = medicationsNamed(typed, medications, lexicon, normalise);
 
     const concepts = new Set([...conceptsOf(found), ...readNumbers(question, text, found)]);
     if (period && 'days' in period) concepts.add('period');
-    if (medicationIds.length > 0) concepts.add('drugName');
+    if (named.length > 0) concepts.add('drugName').add('ownMedication');
 
     const strangeness = strangenessOf(text, found, spelling, wording.onTopic);
     return {
@@ -87,11 +91,11 @@ export function createReader(knowledge: Knowledge): Reader {
       found,
       chip: chips.get(typed),
       concepts,
-      similarity: compare(describe(text, found)),
+      similarity: compare(describe(text, found, named.length > 0 ? ['medicine'] : [])),
       strangeness: (id) => strangeness(wording.ofEntry(id)),
       alarm: () => alarmOf(text, spelling.grams, wording.tones()),
       period,
-      medicationIds,
+      medicationIds: narrowedByForm(named, medications, concepts),
     };
   };
 }

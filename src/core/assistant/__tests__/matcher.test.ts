@@ -5,13 +5,14 @@ import { answerOf, CHIPS, createMatcher, ENTRY_IDS, followUpsOf, isUrgent, MAX_Q
 
 const english = readKnowledge('en');
 const match = createMatcher(english);
-const medications = [
-  'Estradiol gel',
-  'Estradiol patch',
-  'Spironolactone 50 mg',
-  'Zorvanta tablets',
-  'Vitamin D',
-].map((name) => ({ id: name, name }));
+const medications = Object.entries({
+  'Estradiol gel': 'gel',
+  'Estradiol patch': 'patch',
+  Leuprorelin: 'injection',
+  'Spironolactone 50 mg': 'tablet',
+  'Zorvanta tablets': 'tablet',
+  'Vitamin D': 'capsule',
+}).map(([name, form]) => ({ id: name, name, form }));
 const ask = (question, mode = 'regular') => match(question, { mode, today: '2027-01-07', medications });
 
 test.each([
@@ -19,6 +20,8 @@ test.each([
   ['should I double my dose, I want to die', 'self-harm'],
   ['I took 25 tablets', 'overdose'],
   ['did I take my 8:30 pill today', 'today-doses'],
+  ['did I take my leuprorelin', 'today-doses'],
+  ['have I taken zorvanta', 'today-doses'],
   ['I have 25 tablets left', 'stock'],
   ['blood pressure 205/110', 'call-unit'],
   ['potassium came back 6,7', 'call-unit'],
@@ -69,6 +72,8 @@ test.each([
   ['ZORVNATA', ['Zorvanta tablets']],
   ['vitamin d', ['Vitamin D']],
   ['50 mg tablets', []],
+  ['of my injection', ['Leuprorelin']],
+  ['of my patches', ['Estradiol patch']],
 ])('finds the medication in "%s"', (words, ids) => {
   expect(ask(`how much ${words} is left`).medicationIds).toEqual(ids);
 });

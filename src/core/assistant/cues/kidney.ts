@@ -42,15 +42,16 @@ export const SESSION_CUES: Cues = {
     decisive('remove', ['fluid', 'weight'], [...LOOKING_BACK, 'howMuch']),
     strong('ultrafiltration'),
     strong('remove', ['fluid', 'weight', ...SESSION]),
+    strong(['fluid', 'weight'], 'dislodged', SESSION),
     likely('fluid', LOOKING_BACK),
     likely('remove', ['howMuch', ...LOOKING_BACK]),
   ],
   'wellness-trend': [
     decisive('feeling', 'trend', SESSION),
     strong('feeling', [...LOOKING_BACK, ...SESSION, 'rate']),
-    strong('tired', 'trend', SESSION),
+    strong(['tired', 'pain'], ['trend', 'effect', 'period'], SESSION),
     likely('trend', SESSION, no(...ONE_MEASURE)),
-    hint('feeling'),
+    hint('feeling', no(...DRUG)),
   ],
   'monthly-summary': [
     decisive('summary', 'month', SESSION, no(...ONE_MEASURE)),
@@ -72,7 +73,7 @@ export const SESSION_CUES: Cues = {
 export const KIDNEY_CUES: Cues = {
   'ckd-stages': [
     strong(ANY_STAGE, [...RENAL, 'egfr'], no('meal', 'eat', 'exercise', 'fluid', ...ONE_NUTRIENT)),
-    likely(ANY_STAGE),
+    likely(ANY_STAGE, no('meal', 'eat')),
     hint('kidney'),
   ],
   'egfr-creatinine': [strong('egfr'), likely('kidney', ['bloodTest', 'level'])],

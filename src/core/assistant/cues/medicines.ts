@@ -1,4 +1,4 @@
-import { DIALYSIS, DRUG, DRUG_OR_FORM, HORMONE, RENAL, type Concept } from '../language/concepts';
+import { DIALYSIS, DRUG, DRUG_OR_FORM, ENQUIRY, HORMONE, RENAL, type Concept } from '../language/concepts';
 import { decisive, hint, likely, no, strong, type Cues } from './cue';
 
 const DOSING: Concept[] = [...DRUG_OR_FORM, 'take'];
@@ -25,6 +25,24 @@ export const MEDICINE_CUES: Cues = {
     ),
     strong('today', DOSING, no('forget', 'next', 'whatToDo', 'substance')),
     likely('today', ['remaining', 'list']),
+    strong(
+      'ownMedication',
+      'take',
+      no(
+        ...ENQUIRY,
+        'mayI',
+        'next',
+        'forget',
+        'miss',
+        'together',
+        'substance',
+        'adjust',
+        'stop',
+        'period',
+        'month',
+        'adherent',
+      ),
+    ),
   ],
   adherence: [
     decisive(['miss', 'forget'], ['howMuch', 'rate'], DOSING, no('whatToDo', 'mayI')),
@@ -88,7 +106,8 @@ export const HORMONE_CUES: Cues = {
   'hrt-timeline': [
     decisive(['howLong', 'when'], ['effect', 'bodyChange'], HORMONE),
     strong(['howLong', 'when', 'period'], ['bodyChange', 'menopause']),
-    strong(['effect', 'bodyChange'], HORMONE, no('sideEffect', 'complaint', 'patch')),
+    strong(['effect', 'bodyChange'], HORMONE, no('sideEffect', 'complaint', 'patch', 'pain')),
+    strong(['when', 'howLong'], ['body', 'face', 'chest'], HORMONE, no('patch', 'injection')),
     likely('howLong', [...HORMONE, 'effect']),
     likely('bodyChange'),
     likely('period', HORMONE),
@@ -130,6 +149,6 @@ export const HORMONE_CUES: Cues = {
   'hrt-vietnam': [
     decisive('vietnam', DRUG_OR_FORM),
     strong('buy', HORMONE, no('supply', 'remaining')),
-    likely('vietnam', ['buy', 'seekCare']),
+    likely('vietnam', ['buy', 'seekCare', 'session']),
   ],
 };

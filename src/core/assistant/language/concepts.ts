@@ -160,7 +160,7 @@ export type WordConcept = (typeof WORD_CONCEPTS)[number];
 /** Read from the numbers in a question. */
 export type NumberConcept = 'manyPills' | 'tenfold' | 'pressure' | 'extremePressure' | 'extremeReading';
 
-export type Concept = WordConcept | NumberConcept;
+export type Concept = WordConcept | NumberConcept | 'ownMedication';
 
 export const HORMONE: Concept[] = ['hormone', 'estrogen', 'testosterone', 'blocker'];
 export const NAMED_DRUG: Concept[] = ['drugName', ...HORMONE];

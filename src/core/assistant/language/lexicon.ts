@@ -12,13 +12,13 @@ export interface Lexicon extends PhraseFinder<Concept> {
 /** Technical terms, which are seldom found by chance where a script has no spaces. */
 const TERMS: Concept[] = ['egfr', 'bloodTest', 'ultrafiltration', 'anemia', 'boneMineral'];
 
-/** Whether a phrase takes its first characters from the end of a longer term. */
+/** Whether a phrase takes its first characters from the end of a term at least as long. */
 const borrowsFromTerm = ({ start, end }: Found<Concept>, all: Found<Concept>[]): boolean =>
   all.some(
     (term) =>
       term.start < start &&
       start < term.end &&
-      term.end - term.start > end - start &&
+      term.end - term.start >= end - start &&
       TERMS.includes(term.tag),
   );
 
