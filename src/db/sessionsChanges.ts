@@ -1,15 +1,23 @@
 import { inArray } from 'drizzle-orm';
 import { editedSession, newSessions, type SessionDraft } from '../core/dialysis/draft';
-import { plannedSession, withoutDoubles, type SessionPlan } from '../core/dialysis/plan';
+import { loggedInto } from '../core/dialysis/logInto';
+import { isFarOff, plannedSession, withoutDoubles, type SessionPlan } from '../core/dialysis/plan';
 import { doubtsAbout, pressuresToReport, type Doubt, type Pressure } from '../core/dialysis/readings';
 import { followEdit, type Scope } from '../core/dialysis/series';
 import type { Session, SessionSource, SessionStatus } from '../core/dialysis/session';
 import { changed, isLogged } from '../core/dialysis/status';
-import type { Instant, Moment } from '../core/time';
+import { HOUR, type Instant, type Moment } from '../core/time';
 import type { Db } from './database';
 import { saveRows } from './saveRows';
 import { deletedSessions, sessions } from './schema';
-import { findSession, followingSessions, saveSessions, sessionsAround, weightBefore } from './sessions';
+import {
+  findSession,
+  followingSessions,
+  saveSessions,
+  sessionsAround,
+  targetWeightBefore,
+  weightBefore,
+} from './sessions';
 
 async function thatFit(db: Db, rows: readonly Session[]): Promise<Session[]> {
   return withoutDoubles(rows, await sessionsAround(db, rows));
@@ -34,6 +42,14 @@ export interface SaveAnswers {
   scope?: Scope;
 }
 
+interface SaveRequest extends SaveAnswers {
+  id: string;
+  draft: SessionDraft;
+  newId(): string;
+  /** The series that a new repeat joins. */
+  extendedSeries?: string;
+}
+
 /** Only `saved` wrote anything. `doubts` and `scope` are questions: save again with the answer. */
 export type SaveOutcome =
   | { kind: 'timeTaken' }
@@ -47,9 +63,21 @@ interface Change {
   rows: Session[];
 }
 
-async function additionOf(db: Db, planned: [Session, ...Session[]]): Promise<Change> {
-  const [session] = planned;
-  const rows = await thatFit(db, planned);
+/** A session that is still far off takes the target of its own time, unless it was given a new one. */
+async function withoutStaleTarget(db: Db, session: Session, now: Instant): Promise<Session> {
+  const isCopy =
+    isFarOff(session, now) && session.targetWeightKg === (await targetWeightBefore(db, now + HOUR));
+  return isCopy ? { ...session, targetWeightKg: null } : session;
+}
+
+async function additionOf(
+  db: Db,
+  [typed, ...repeats]: [Session, ...Session[]],
+  moment: Moment,
+): Promise<Change> {
+  const first = await withoutStaleTarget(db, typed, moment.now);
+  const session = loggedInto(await sessionsAround(db, [first]), first, moment);
+  const rows = await thatFit(db, [session, ...repeats]);
   return { session, rows: isLogged(session) && !rows.includes(session) ? [] : rows };
 }
 
@@ -65,13 +93,13 @@ async function editOf(db: Db, saved: Session, draft: SessionDraft, moment: Momen
 /** Adds the session `id` with its repeats, or edits it when it exists. */
 export async function saveDraft(
   db: Db,
-  { id, draft, newId, confirmed, scope }: SaveAnswers & { id: string; draft: SessionDraft; newId(): string },
+  { id, draft, newId, extendedSeries, confirmed, scope }: SaveRequest,
   moment: Moment,
 ): Promise<SaveOutcome> {
   const saved = await findSession(db, id);
   const { session, rows } = saved
     ? await editOf(db, saved, draft, moment)
-    : await additionOf(db, newSessions(id, draft, newId, moment));
+    : await additionOf(db, newSessions(id, draft, newId, moment, extendedSeries), moment);
   if (rows.length === 0) return { kind: 'timeTaken' };
 
   const doubts = confirmed ? [] : doubtsAbout(session, saved, await weightBefore(db, session));

@@ -16,19 +16,20 @@ export interface SessionsToday {
   ending: SeriesSpan | null;
 }
 
+/** It looks a week back, so that a series that runs beside another is not taken for its successor. */
 function seriesSpans(db: Db, from: Instant): Promise<SeriesSpan[]> {
+  const last = sql<Instant>`max(${sessions.scheduledStart}) filter (where ${eq(sessions.status, 'planned')})`;
   return db
     .select({
       seriesId: sql<string>`${sessions.seriesId}`,
       type: sessions.type,
       first: sql<Instant>`min(${sessions.scheduledStart})`,
-      last: sql<Instant>`max(${sessions.scheduledStart})`,
+      last,
     })
     .from(sessions)
-    .where(
-      and(eq(sessions.status, 'planned'), gte(sessions.scheduledStart, from), isNotNull(sessions.seriesId)),
-    )
-    .groupBy(sessions.seriesId, sessions.type);
+    .where(and(gte(sessions.scheduledStart, from - 7 * DAY), isNotNull(sessions.seriesId)))
+    .groupBy(sessions.seriesId, sessions.type)
+    .having(gte(last, from));
 }
 
 /** What Today needs. It holds for the whole day, so the screen follows the clock without reading again. */

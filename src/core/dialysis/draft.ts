@@ -53,9 +53,10 @@ export function newSessions(
   draft: SessionDraft,
   newId: () => string,
   moment: Moment,
+  extendedSeries?: string,
 ): [Session, ...Session[]] {
   const { now, zone } = moment;
-  const seriesId = draft.repeat && newId();
+  const seriesId = draft.repeat && (extendedSeries ?? newId());
   const blank = (scheduledStart: Instant, ownId: string): Session =>
     plannedSession({ ...draft, scheduledStart }, { id: ownId, seriesId, source: 'manual' }, now);
 

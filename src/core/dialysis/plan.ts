@@ -29,6 +29,15 @@ export function plannedSession(
   };
 }
 
+/** A target weight copied to such a session could be out of date by the time it is logged. */
+export function isFarOff({ scheduledStart }: Slot, now: Instant): boolean {
+  return scheduledStart >= now + DAY;
+}
+
+export function overlaps(one: Slot, other: Slot): boolean {
+  return one.scheduledStart < sessionEnd(other) && other.scheduledStart < sessionEnd(one);
+}
+
 /** Whether `slot` is a session that is already there. Exchanges may overlap, since a dwell can count as their length. */
 export function doubles(existing: Session, slot: Slot): boolean {
   if (existing.scheduledStart === slot.scheduledStart) return true;
@@ -36,8 +45,7 @@ export function doubles(existing: Session, slot: Slot): boolean {
     existing.type === 'hemo' &&
     slot.type === 'hemo' &&
     (existing.status === 'planned' || existing.status === 'completed') &&
-    existing.scheduledStart < sessionEnd(slot) &&
-    slot.scheduledStart < sessionEnd(existing)
+    overlaps(existing, slot)
   );
 }
 

@@ -22,13 +22,16 @@ const WARNING_DAYS = 7;
 /**
  * The later sessions of a series that an edit changes, as it leaves them. Only the plan carries over, and only
  * to planned sessions without readings: a new time to those at the old time, a new day to those on the old weekday.
+ * The start and length of a completed session say how it went, and are no plan.
  */
 export function followEdit(
   before: Session,
-  after: Session,
+  edited: Session,
   following: readonly Session[],
   { now, zone }: Moment,
 ): Session[] {
+  const { scheduledStart, durationMin } = edited.status === 'completed' ? before : edited;
+  const after = { ...edited, scheduledStart, durationMin };
   const [oldDate, oldTime] = [dateAt(before.scheduledStart, zone), timeAt(before.scheduledStart, zone)];
   const days = daysBetween(oldDate, dateAt(after.scheduledStart, zone));
   const newTime = timeAt(after.scheduledStart, zone);
@@ -47,14 +50,14 @@ export function followEdit(
   return following
     .filter((session) => session.status === 'planned' && !hasReadings(session))
     .flatMap((session) => {
-      const scheduledStart = moved(session.scheduledStart);
+      const start = moved(session.scheduledStart);
       const differs =
-        scheduledStart !== session.scheduledStart || fields.some((field) => session[field] !== after[field]);
-      return differs ? [changed(session, { ...plan, scheduledStart }, null, now)] : [];
+        start !== session.scheduledStart || fields.some((field) => session[field] !== after[field]);
+      return differs ? [changed(session, { ...plan, scheduledStart: start }, null, now)] : [];
     });
 }
 
-/** The first and last starts that a series still has planned. */
+/** From a series' first recent start to the last that it has planned. */
 export interface SeriesSpan {
   seriesId: string;
   type: SessionType;

@@ -11,7 +11,7 @@ export const RESULTS = [
   'wellness',
 ] as const;
 
-const READINGS = ['bpPreSys', 'bpPreDia', 'weightPreKg', 'fillMl', ...RESULTS] as const;
+export const READINGS = ['bpPreSys', 'bpPreDia', 'weightPreKg', 'fillMl', ...RESULTS] as const;
 
 export function hasReadings(values: Measurements): boolean {
   return READINGS.some((field) => values[field] !== null);

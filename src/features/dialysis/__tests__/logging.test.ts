@@ -39,6 +39,17 @@ test('the target weight comes from the previous session, past one that was not l
   expect((await patient.open('2027-01-08')).draft.targetWeightKg).toBe(70.5);
 });
 
+test('a session added weeks ahead does not bring back an old target', async () => {
+  const patient = await startPatient();
+  await patient.add({ ...ONE_WEEK, targetWeightKg: 70.5 });
+  await patient.add({ date: '2027-01-25', targetWeightKg: 70.5 });
+  await patient.add({ date: '2027-01-27', targetWeightKg: 68 });
+  await patient.openAt('2027-01-25 07:00');
+  await patient.edit('2027-01-08', { targetWeightKg: 69 });
+  expect((await patient.open('2027-01-25')).draft.targetWeightKg).toBe(69);
+  expect((await patient.open('2027-01-27')).draft.targetWeightKg).toBe(68);
+});
+
 test('each of two sessions that a merge left at one time can be logged', async () => {
   const patient = await startPatient();
   await patient.write((db, { now }) =>

@@ -8,7 +8,7 @@ import { Card, CardHeading, Labelled, Row, Text } from '../../../design';
 import { useWording } from '../../../i18n';
 import { fluidText } from '../sessionText';
 import { MeasureField, type MeasureProps } from './MeasureField';
-import { JustEndedOffer, LastFillOffer, LitresOffer, WeightLostOffer } from './offers';
+import { LastFillOffer, LitresOffer, WeightLostOffer } from './offers';
 import { useTypedSession } from './useTypedSession';
 import { derivesFluid, type Measure, type SessionForm } from './values';
 import { WellnessField } from './WellnessField';
@@ -53,16 +53,14 @@ function ExchangeCard({ lastFillMl, ...shared }: MeasureProps & { lastFillMl: nu
 }
 
 export function MeasurementCards({
-  isNew,
   lastFillMl,
   ...shared
-}: MeasureProps & { isNew: boolean; lastFillMl: number | null }): ReactNode {
+}: MeasureProps & { lastFillMl: number | null }): ReactNode {
   const { t } = useWording();
   const { form } = shared;
   const hemo = useWatch({ control: form.control, name: 'type' }) === 'hemo';
   return (
     <>
-      {isNew && <JustEndedOffer form={form} />}
       {!hemo && <ExchangeCard {...shared} lastFillMl={lastFillMl} />}
       <Card>
         <CardHeading icon={HeartPulse} title={t('dialysis.field.before')} />

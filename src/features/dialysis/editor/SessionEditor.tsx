@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useForm, useFormState, type FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { draftSchema, type SessionDraft } from '../../../core/dialysis/draft';
+import { couldBeEarly } from '../../../core/dialysis/logInto';
 import { HOUR } from '../../../core/time';
 import { saveDraft, type SaveAnswers, type SaveOutcome } from '../../../db/sessionsChanges';
 import { Button, LeaveGuard, Page, typedResolver, useNotices } from '../../../design';
@@ -10,13 +11,14 @@ import { goBack, useMoment, useRuntime } from '../../../runtime';
 import { sessionText } from '../sessionText';
 import { firstMeasure } from './measures';
 import { MeasurementCards } from './MeasurementCards';
+import { JustEndedOffer } from './offers';
 import type { Opening } from './opening';
 import { OutcomeSheet } from './OutcomeSheet';
 import { PlanCard } from './PlanCard';
 import { StatusCard } from './StatusCard';
 import { fieldOfIssue, readDraft, toValues, type SessionValues } from './values';
 
-export function SessionEditor({ saved, draft, lastFillMl }: Opening): ReactNode {
+export function SessionEditor({ saved, draft, lastFillMl, extendedSeries }: Opening): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const runtime = useRuntime();
@@ -72,11 +74,12 @@ export function SessionEditor({ saved, draft, lastFillMl }: Opening): ReactNode 
     form.handleSubmit(
       (typed) =>
         runtime
-          .write((db, at) => saveDraft(db, { id, draft: typed, newId, ...answers }, at))
+          .write((db, at) => saveDraft(db, { id, draft: typed, newId, extendedSeries, ...answers }, at))
           .then(show, () => notices.fail(t('common.saveFailed'))),
       refuse,
     )();
 
+  const mayHaveEnded = !saved || couldBeEarly(saved, moment.now);
   const plan = <PlanCard form={form} isNew={!saved} />;
   return (
     <Page
@@ -86,7 +89,8 @@ export function SessionEditor({ saved, draft, lastFillMl }: Opening): ReactNode 
       footer={<Button label={t('common.save')} onPress={() => save()} />}
     >
       {!logging && plan}
-      <MeasurementCards form={form} isNew={!saved} focus={focus} lastFillMl={lastFillMl} />
+      {mayHaveEnded && <JustEndedOffer form={form} />}
+      <MeasurementCards form={form} focus={focus} lastFillMl={lastFillMl} />
       <StatusCard form={form} saved={saved} />
       {logging && plan}
       {outcome && !finished && (

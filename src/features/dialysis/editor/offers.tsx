@@ -59,7 +59,7 @@ export function LastFillOffer({ form, ml }: Pick<OfferProps, 'form' | 'ml'>): Re
   );
 }
 
-/** A new session starts in the future. This moves it back, for one that is being logged after the fact. */
+/** Moves a start in the future back, for a session that is being logged after the fact. */
 export function JustEndedOffer({ form }: { form: SessionForm }): ReactNode {
   const { t, format } = useWording();
   const { now, zone } = useMoment();

@@ -1,5 +1,5 @@
 import type { SessionDraft } from '../../../core/dialysis/draft';
-import { USUAL_DURATION_MIN } from '../../../core/dialysis/plan';
+import { USUAL_DURATION_MIN, isFarOff } from '../../../core/dialysis/plan';
 import type { Timing } from '../../../core/dialysis/repeat';
 import { continuation } from '../../../core/dialysis/series';
 import { NO_MEASUREMENTS, type Session } from '../../../core/dialysis/session';
@@ -22,6 +22,7 @@ export interface Opening {
   saved: Session | null;
   draft: SessionDraft;
   lastFillMl: number | null;
+  extendedSeries?: string;
 }
 
 function onceAt(start: Instant, zone: string): Timing {
@@ -56,15 +57,19 @@ export async function newOpening(
     notes: '',
     chosenStatus: null,
   };
-  return { saved: null, draft, lastFillMl: await fillBefore(db, nextHour) };
+  return {
+    saved: null,
+    draft,
+    lastFillMl: await fillBefore(db, nextHour),
+    extendedSeries: last?.seriesId ?? undefined,
+  };
 }
 
 export async function savedOpening(db: Db, id: string, { now, zone }: Moment): Promise<Opening | null> {
   const saved = await findSession(db, id);
   if (!saved) return null;
   const start = saved.scheduledStart;
-  // A target copied to a session that is still far off would be out of date by the time it is logged.
-  const inherits = !hasReadings(saved) && start < now + DAY;
+  const inherits = !hasReadings(saved) && !isFarOff(saved, now);
   const targetWeightKg = saved.targetWeightKg ?? (inherits ? await targetWeightBefore(db, start) : null);
   const draft = { ...saved, ...onceAt(start, zone), targetWeightKg, chosenStatus: null };
   return { saved, draft, lastFillMl: await fillBefore(db, start) };
