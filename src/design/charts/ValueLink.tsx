@@ -36,4 +36,6 @@ export function ValueLink({ label, value, onPress }: ValueLinkProps): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center', gap: space.sm } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
+});

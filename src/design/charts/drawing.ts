@@ -51,5 +51,11 @@ const LETTER_WIDTH = 7;
 
 /** A generous guess, since text cannot be measured before it is drawn. */
 export function widestOf(texts: readonly string[]): number {
-  return Math.max(...texts.map((text) => text.replace(/[\u2e80-\ud7af]/g, '..').length)) * LETTER_WIDTH;
+  const spaced = texts.map((text) => text.replace(/\p{Mn}/gu, '').replace(/[\u2e80-\ud7af]/g, '..'));
+  return Math.max(...spaced.map(({ length }) => length)) * LETTER_WIDTH;
+}
+
+/** The width in which the texts can wrap without breaking a word. */
+export function widestWordOf(texts: readonly string[]): number {
+  return widestOf(texts.flatMap((text) => text.split(' ')));
 }

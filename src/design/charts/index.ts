@@ -3,7 +3,7 @@ export { BarChart } from './BarChart';
 export { calendarStrip, type DayMarks } from './calendarStrip';
 export { Chart, type ChartProps, type Stop } from './Chart';
 export { datePlot } from './datePlot';
-export type { Graph } from './drawing';
+export { widestWordOf, type Graph } from './drawing';
 export { Gauge, type GaugeProps } from './Gauge';
 export type { Point, Series } from './series';
 export { svgMarkup } from './svgMarkup';

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Labelled, Row, TARGET, Tap, Text, corner, space, themed } from '../../../design';
+import { useWindowDimensions } from 'react-native';
+import { Labelled, Row, TARGET, Tap, Text, corner, themed } from '../../../design';
+import { widestWordOf } from '../../../design/charts';
 import { useWording } from '../../../i18n';
 import type { SessionForm } from './values';
 
@@ -10,6 +12,7 @@ const SCORES = [1, 2, 3, 4, 5] as const;
 export function WellnessField({ form: { control } }: { form: SessionForm }): ReactNode {
   const { t, format } = useWording();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -29,7 +32,11 @@ export function WellnessField({ form: { control } }: { form: SessionForm }): Rea
               aria-checked={selected}
               label={format.list([format.number(score), word])}
               onPress={() => void onChange(selected ? null : score)}
-              style={[styles.score, selected && styles.selected]}
+              style={[
+                styles.score,
+                { flexBasis: widestWordOf([word]) * fontScale },
+                selected && styles.selected,
+              ]}
             >
               <Text size="heading" color={selected ? 'onAccent' : 'text'} center>
                 {format.number(score)}
@@ -49,7 +56,6 @@ const useStyles = themed((colors) => ({
   score: {
     flexGrow: 1,
     minWidth: TARGET,
-    paddingHorizontal: space.xs,
     paddingVertical: 6,
     borderRadius: corner.field,
     backgroundColor: colors.mutedTint,

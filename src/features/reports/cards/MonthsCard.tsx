@@ -37,7 +37,7 @@ function Months({ months, onPick }: Pick<Props, 'onPick'> & { months: MonthFigur
             onPress={() => onPick(each.month)}
             style={styles.month}
           >
-            <Text size="caption" weight="bold" color="accent" center maxFontSizeMultiplier={1.2}>
+            <Text size="small" weight="bold" color="accent" center maxFontSizeMultiplier={1.2}>
               {monthHeading(each, wording)}
             </Text>
           </Tap>
@@ -64,7 +64,7 @@ const useStyles = themed((colors) => ({
   months: {
     flexDirection: 'row',
     marginHorizontal: -space.xs,
-    borderRadius: corner.pill,
+    borderRadius: corner.field,
     backgroundColor: colors.accentTint,
   },
   month: { flex: 1, justifyContent: 'center' },

@@ -1,15 +1,18 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Report } from '../../../core/reports';
 import { Column, IconTile, Row, space, TapCard, Text, useColors, type Tone } from '../../../design';
+import { widestWordOf } from '../../../design/charts';
 import { useWording } from '../../../i18n';
 import { tilesOf, type Tile } from '../headlines';
 import type { SectionKey } from '../sections';
 import { SECTION_ICONS } from './icons';
 import { Amount } from './Measures';
 import { useHalfWidth } from './useHalfWidth';
+
+const PADDING = 14;
 
 /** More fluid or a lower pressure is neither good nor bad, so only completion and wellness take a colour. */
 function toneOf({ key, change }: Tile): Tone {
@@ -39,9 +42,17 @@ function Comparison({ tile }: { tile: Tile }): ReactNode {
   );
 }
 
-function HeadlineTile({ tile, onPress }: { tile: Tile; onPress(): void }): ReactNode {
+interface TileProps {
+  tile: Tile;
+  /** The same for every tile, so that all the titles drop below their icons together. */
+  titleWidth: number;
+  onPress(): void;
+}
+
+function HeadlineTile({ tile, titleWidth, onPress }: TileProps): ReactNode {
   const { format } = useWording();
-  const half = useHalfWidth(136);
+  const { fontScale } = useWindowDimensions();
+  const half = useHalfWidth(Math.max(136, titleWidth + 2 * PADDING));
   const { section, title, value, unit, caption, change, previous } = tile;
   const spoken = [
     title,
@@ -52,13 +63,13 @@ function HeadlineTile({ tile, onPress }: { tile: Tile; onPress(): void }): React
   ];
   return (
     <TapCard label={format.list(spoken)} onPress={onPress} style={[styles.tile, half]}>
-      <Row>
+      <Row wrap>
         <IconTile icon={SECTION_ICONS[section]} size={28} />
-        <Text size="caption" weight="bold">
+        <Text size="caption" weight="bold" style={[styles.grow, { flexBasis: titleWidth * fontScale }]}>
           {title}
         </Text>
       </Row>
-      <Column gap="none" style={styles.figure}>
+      <Column gap="none" style={styles.grow}>
         <Amount value={value} unit={unit} size="display" />
         <Text size="small" color="muted">
           {caption}
@@ -76,11 +87,17 @@ export function Overview({
   report: Report;
   onPick(section: SectionKey): void;
 }): ReactNode {
-  const wording = useWording();
+  const tiles = tilesOf(report, useWording());
+  const titleWidth = widestWordOf(tiles.map(({ title }) => title));
   return (
     <Row wrap align="stretch" style={styles.grid}>
-      {tilesOf(report, wording).map((tile) => (
-        <HeadlineTile key={tile.section} tile={tile} onPress={() => onPick(tile.section)} />
+      {tiles.map((tile) => (
+        <HeadlineTile
+          key={tile.section}
+          tile={tile}
+          titleWidth={titleWidth}
+          onPress={() => onPick(tile.section)}
+        />
       ))}
     </Row>
   );
@@ -88,8 +105,8 @@ export function Overview({
 
 const styles = StyleSheet.create({
   grid: { gap: 12 },
-  tile: { padding: 14, gap: space.sm },
-  figure: { flexGrow: 1 },
+  tile: { padding: PADDING, gap: space.sm },
+  grow: { flexGrow: 1 },
   comparison: { columnGap: 6, paddingTop: space.sm, borderTopWidth: 1 },
   change: { gap: 2, flexShrink: 1 },
 });

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { WELLNESS_SCORES } from '../../../core/reports';
 import { Column, corner, Divider, Row, Text, themed } from '../../../design';
 import { useWording } from '../../../i18n';
 
+const NAME_WIDTH = 100;
+
 export function ScoreSpread({ spread }: { spread: readonly number[] }): ReactNode {
   const { t, format } = useWording();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const most = Math.max(...spread);
   const bestFirst = WELLNESS_SCORES.map((score, index) => ({ score, count: spread[index] ?? 0 })).reverse();
   return (
@@ -16,7 +19,7 @@ export function ScoreSpread({ spread }: { spread: readonly number[] }): ReactNod
         <Text weight="bold">{t('reports.wellness.spread')}</Text>
         {bestFirst.map(({ score, count }) => (
           <Row key={score} accessible>
-            <Text size="caption" color="muted" style={styles.name}>
+            <Text size="caption" color="muted" style={{ width: NAME_WIDTH * fontScale }}>
               {t('common.pair', { first: score, second: t(`dialysis.wellness.${score}`) })}
             </Text>
             <View style={styles.track}>
@@ -33,8 +36,7 @@ export function ScoreSpread({ spread }: { spread: readonly number[] }): ReactNod
 }
 
 const useStyles = themed((colors) => ({
-  name: { width: '34%' },
-  track: { flex: 1, borderRadius: corner.pill, backgroundColor: colors.mutedTint },
+  track: { flex: 1, minWidth: 48, borderRadius: corner.pill, backgroundColor: colors.mutedTint },
   bar: { height: 10, borderRadius: corner.pill, backgroundColor: colors.accent },
   count: { minWidth: 28 },
 }));

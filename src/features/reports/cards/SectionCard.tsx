@@ -7,6 +7,7 @@ import type { Section } from '../sections';
 import { SECTION_ICONS } from './icons';
 import { Leads, MeasureRow } from './Measures';
 import { ScoreSpread } from './ScoreSpread';
+import { useHalfWidth } from './useHalfWidth';
 
 interface Props {
   section: Section;
@@ -25,10 +26,11 @@ function chartLabel({ title, subtitle, leads, measures, chart }: Section, { t, f
 
 function CompletionRing({ completion: { rate, completed, missed } }: Pick<Report, 'completion'>): ReactNode {
   const { t } = useWording();
+  const half = useHalfWidth(120);
   return (
-    <Row gap="md">
+    <Row wrap gap="md">
       <Ring percent={rate} size={92} />
-      <Column fill gap="xs">
+      <Column gap="xs" style={half}>
         {rate !== null && (
           <Text weight="bold">
             {t('reports.completion.counts', { completed, count: completed + missed })}

@@ -34,7 +34,7 @@ section { margin-top: 8px }
 .records { break-before: page }
 .records section { margin: 0 0 14px }
 table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums }
-th, td { padding: 2px 4px; text-align: center }
+th, td { padding: 2px; font-size: 9.5px; text-align: center }
 thead th { font-size: 9px; vertical-align: bottom }
 tbody { break-inside: avoid; border-top: 1px solid ${LIGHT.hairline} }
 tbody td { white-space: nowrap }
