@@ -63,3 +63,8 @@ export function labelledLines<Value>(
     value === null ? [] : wording.t('reports.labelled', { label, value: valueText(value, wording) }),
   );
 }
+
+/** Between two facts. Beside Arabic digits a raised dot would read as their zero. */
+export function separatorOf({ language }: Wording): string {
+  return language === 'ar' ? '؛ ' : ' · ';
+}

@@ -88,7 +88,7 @@ export function ExchangeDayCard({
     <Card style={styles.card}>
       <Heading type="peritoneal" date={day.date}>
         {day.totalMl !== null && (
-          <Column accessible gap="none" align="end" style={styles.shrink}>
+          <Column accessible gap="none" align="end" style={styles.total}>
             <Text weight="bold" color="accent">
               {fluidText(day.totalMl, wording)}
             </Text>
@@ -112,5 +112,6 @@ const styles = StyleSheet.create({
   card: { gap: 12 },
   title: { flexShrink: 1, gap: 12 },
   shrink: { flexShrink: 1 },
+  total: { flexGrow: 1, flexShrink: 1 },
   time: { minWidth: 72 },
 });

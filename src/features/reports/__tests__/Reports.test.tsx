@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { session } from '../../../../test/builders';
 import { startPhone } from '../../../../test/phone';
 import { renderApp } from '../../../../test/renderApp';
-import { DAY } from '../../../core/time';
+import { DAY, MINUTE } from '../../../core/time';
 import { loadHandout } from '../../../db/reports';
 import { saveSessions } from '../../../db/sessions';
 import { createWording } from '../../../i18n/wording';
@@ -35,6 +35,28 @@ test('the PDF lists the medications in use, as text, and a gain since before the
   expect(html).not.toMatch(/Cefalexin|NaN|undefined/);
 });
 
+test('the PDF names a day of missed exchanges once', async () => {
+  const phone = await startPhone();
+  await phone.write((db, { now }) =>
+    saveSessions(
+      db,
+      Array.from({ length: 20 }, (_, index) =>
+        session({
+          id: `${index}`,
+          type: 'peritoneal',
+          status: 'missed',
+          scheduledStart: now - (1 + (index % 5)) * DAY + index * MINUTE,
+        }),
+      ),
+    ),
+  );
+  const handout = await phone.runtime.read((db, moment) => loadHandout(db, moment, { days: 30 }, null));
+  const english = await createWording('en', { tags: ['en-US'], firstWeekday: null, uses24Hours: null });
+  const { html } = handoutPage(handout, english);
+  expect(html.match(/\(Missed: 4\)/g)).toHaveLength(4);
+  expect(html).toContain('4 earlier');
+});
+
 test('a PDF that cannot be made says so', async () => {
   await renderApp(
     await phoneWithSessions(jest.fn().mockRejectedValue(new Error('Disk full'))),
@@ -51,4 +73,5 @@ test('in Egypt the Arabic PDF runs right to left on A4', async () => {
   const { html, paper } = handoutPage(handout, arabic);
   expect(html).toContain('<html lang="ar" dir="rtl">');
   expect(paper.width).toBe(595);
+  expect(html.slice(html.indexOf('class="finding"')).split('</p>')[0]).toMatch(/^[^·]+؛[^·]+$/);
 });

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { Column, Divider, Row, Text, themed } from '../../../design';
 import { Gauge } from '../../../design/charts';
+import { useWording } from '../../../i18n';
 import type { Measure } from '../sections';
+import { separatorOf } from '../words';
 import { useHalfWidth } from './useHalfWidth';
 
 export function Amount({
@@ -50,6 +52,7 @@ export function MeasureRow({
 }: {
   measure: Measure;
 }): ReactNode {
+  const separator = separatorOf(useWording());
   return (
     <>
       <Divider />
@@ -66,7 +69,7 @@ export function MeasureRow({
         {gauge && <Gauge {...gauge} />}
         {details.length > 0 && (
           <Text size="caption" weight="semibold">
-            {details.join(' · ')}
+            {details.join(separator)}
           </Text>
         )}
       </Column>

@@ -66,7 +66,7 @@ const useStyles = themed((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  cells: { flexDirection: 'row', marginHorizontal: -space.xs },
+  cells: { flexDirection: 'row', marginHorizontal: -space.sm },
   cell: { flex: 1, alignItems: 'center', gap: 2 },
   bar: {
     width: 18,

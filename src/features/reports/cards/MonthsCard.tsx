@@ -37,7 +37,7 @@ function Months({ months, onPick }: Pick<Props, 'onPick'> & { months: MonthFigur
             onPress={() => onPick(each.month)}
             style={styles.month}
           >
-            <Text size="small" weight="bold" color="accent" center maxFontSizeMultiplier={1.2}>
+            <Text size="small" color="accent" center allowFontScaling={false}>
               {monthHeading(each, wording)}
             </Text>
           </Tap>
@@ -63,7 +63,7 @@ export function MonthsCard({ last, type, onPick }: Props): ReactNode {
 const useStyles = themed((colors) => ({
   months: {
     flexDirection: 'row',
-    marginHorizontal: -space.xs,
+    marginHorizontal: -space.sm,
     borderRadius: corner.field,
     backgroundColor: colors.accentTint,
   },

@@ -37,7 +37,9 @@ export function SummaryCard({ report }: { report: Report }): ReactNode {
               <View style={styles.icon}>
                 <Icon size={18} color={colors.onHeader} />
               </View>
-              <Text color="onHeader">{text}</Text>
+              <Column fill>
+                <Text color="onHeader">{text}</Text>
+              </Column>
             </Row>
           );
         })}

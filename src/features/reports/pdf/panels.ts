@@ -1,11 +1,13 @@
+import { groupBy } from '../../../core/lists';
 import type { Medication } from '../../../core/medications/medication';
-import type { Finding } from '../../../core/reports';
+import type { Entry, Finding } from '../../../core/reports';
 import { html, type Content, type Html } from '../../../core/reports/html';
 import { svgMarkup } from '../../../design/charts';
 import { amountText, medicationTitle, scheduleText, type Wording } from '../../../i18n';
 import { findingFact, findingTitle } from '../findings';
 import type { Tile } from '../headlines';
 import type { Measure, Section, SectionKey } from '../sections';
+import { separatorOf } from '../words';
 
 /** Wider than a panel, so that a chart's marks and labels shrink to suit the print. */
 const CHART_WIDTH = 420;
@@ -31,18 +33,18 @@ export function tileBox({ title, value, unit, caption, change, previous }: Tile)
   </div>`;
 }
 
-function measureLine({ label, value, unit, details }: Measure): Html {
+function measureLine({ label, value, unit, details }: Measure, wording: Wording): Html {
   return html`<p>
     ${label} <b><bdi>${value}</bdi> <bdi>${unit ?? null}</bdi></b>
-    <small><bdi>${details.join(' · ')}</bdi></small>
+    <small><bdi>${details.join(separatorOf(wording))}</bdi></small>
   </p>`;
 }
 
-export function sectionPanel(section: Section, chartHeight: number, { t }: Wording): Html {
+export function sectionPanel(section: Section, chartHeight: number, wording: Wording): Html {
   const { title, subtitle, leads, measures, chart, caption } = section;
   const heading = html`${title} <small>${subtitle ?? null}</small>`;
-  if (chart.stops.length === 0) return panel(heading, t('reports.pdf.noneRecorded'));
-  const lines = [...leads, ...measures].map(measureLine);
+  if (chart.stops.length === 0) return panel(heading, wording.t('reports.pdf.noneRecorded'));
+  const lines = [...leads, ...measures].map((measure) => measureLine(measure, wording));
   const height = chartHeight + (EXTRA_HEIGHT[section.key] ?? 0);
   const keys = chart.graph.legend.map(({ label, swatch }) => html`<span>${svgMarkup(swatch)}${label}</span>`);
   return panel(heading, [
@@ -54,19 +56,19 @@ export function sectionPanel(section: Section, chartHeight: number, { t }: Wordi
 
 function findingLine({ kind, entries }: Finding, wording: Wording): Html {
   const { t, format } = wording;
-  const listed = entries
-    .slice(0, FINDINGS_LISTED)
-    .map(
-      (entry) =>
-        html`<bdi
-          >${format.date(entry.date, 'short')} <small>(${findingFact(kind, entry, wording)})</small></bdi
-        > `,
-    );
-  const earlier = entries.length - listed.length;
+  const factOf = (entry: Entry): string => findingFact(kind, entry, wording);
+  // A day of missed exchanges is one item, with their count.
+  const groups = [...groupBy(entries, (entry) => entry.date + factOf(entry)).values()];
+  const listed = groups.slice(0, FINDINGS_LISTED).map((group) => {
+    const [label, value] = [factOf(group[0]), group.length];
+    const fact = value > 1 ? t('reports.labelled', { label, value }) : label;
+    return html`<bdi>${format.date(group[0].date, 'short')} <small>(${fact})</small></bdi>`;
+  });
+  const earlier = groups.slice(FINDINGS_LISTED).flat().length;
   return html`<p class="finding">
     <b>${t('reports.labelled', { label: findingTitle(kind, wording), value: entries.length })}</b>
-    ${listed.map((item) => [' · ', item])}
-    ${earlier > 0 ? [' · ', t('reports.findings.earlier', { number: earlier })] : null}
+    ${listed.map((item) => [separatorOf(wording), item])}
+    ${earlier > 0 ? [separatorOf(wording), t('reports.findings.earlier', { number: earlier })] : null}
   </p>`;
 }
 
