@@ -175,5 +175,5 @@ test('the five wellness scores share one row in German at 320 px', async ({ app,
   await app.open('empty', { language: 'de' });
   await app.go('/session/new');
   const top = async (name) => (await page.getByRole('radio', { name }).boundingBox()).y;
-  expect(await top(/^5, /)).toBe(await top(/^1, /));
+  await expect.poll(async () => (await top(/^5, /)) - (await top(/^1, /))).toBe(0);
 });
