@@ -34,24 +34,23 @@ export function createLexicon(
     ['period', Object.values(periods.spans).join('|')],
   ];
   const { phrasesWhere, find } = createPhraseFinder(lists, spelling, normalise);
-  const known = new Set(
-    phrasesWhere(() => true)
-      .concat(examples)
-      .join(' ')
-      .split(' '),
-  );
-  const vocabulary = [...known];
+  const known = ` ${phrasesWhere(() => true)
+    .concat(examples)
+    .join(' ')} `;
 
   function correctWord(typed: string): string {
-    if (known.has(typed) || find(typed).length > 0) return typed;
+    if (!typed || known.includes(` ${typed} `) || find(typed).length > 0) return typed;
     // An off-topic word can silence an urgent answer, so it is never guessed.
     const isOnTopic = (word: string): boolean => find(word).every(({ tag }) => tag !== 'offTopic');
-    return vocabulary.find((word) => isTypoOf(typed, word) && isOnTopic(word)) ?? typed;
+    const alike = known.match(new RegExp(` ${typed[0]}[^ ]*`, 'g')) ?? [];
+    return alike.map((word) => word.trim()).find((word) => isTypoOf(typed, word) && isOnTopic(word)) ?? typed;
   }
 
   return {
     phrasesWhere,
-    find: (text, isMeant) => find(text, isMeant).filter((found, _, all) => !borrowsFromTerm(found, all)),
+    find: spelling.spaces
+      ? find
+      : (text, isMeant) => find(text, isMeant).filter((found, _, all) => !borrowsFromTerm(found, all)),
     correct: (text) => text.split(' ').map(correctWord).join(' '),
   };
 }

@@ -87,11 +87,12 @@ export function createPhraseFinder<Tag>(
   }
 
   function collectAt(text: string, start: number, all: Found<Tag>[], isMeant: IsMeant): void {
+    const isInsideWord = start > 0 && text.charCodeAt(start - 1) !== SPACE && prefixes.size === 0;
     let key = 0;
     for (let at = start; at < start + KEY_LENGTH && at < text.length; at++) {
       key = extendKey(key, text.charCodeAt(at));
       for (let phrase = byOpening.get(key); phrase; phrase = phrase.next) {
-        if (!fits(text, start, phrase)) continue;
+        if ((isInsideWord && !phrase.openStart) || !fits(text, start, phrase)) continue;
         const end = start + phrase.text.length;
         if (isMeant(phrase.source, start, end)) all.push({ tag: phrase.tag, start, end });
       }
