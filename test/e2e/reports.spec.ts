@@ -124,3 +124,9 @@ test('a long German title stays whole and inside its tile', async ({ app, page }
     expect(inner.height).toBeLessThan(24);
   }
 });
+
+test('the longest Arabic month stays on one line at 320 px', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openReports(page, 'fourSessions', 'ar');
+  expect((await app.text('أغسطس').boundingBox()).height).toBeLessThan(24);
+});

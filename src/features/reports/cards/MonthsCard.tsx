@@ -16,6 +16,16 @@ interface Props {
   onPick(month: Month): void;
 }
 
+/** A name of one word overhangs its column rather than break. */
+function MonthName({ name }: { name: string }): ReactNode {
+  const { word } = useStyles();
+  return (
+    <Text size="small" color="accent" center allowFontScaling={false} style={!name.includes(' ') && word}>
+      {name}
+    </Text>
+  );
+}
+
 function Months({ months, onPick }: Pick<Props, 'onPick'> & { months: MonthFigures[] }): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
@@ -37,9 +47,7 @@ function Months({ months, onPick }: Pick<Props, 'onPick'> & { months: MonthFigur
             onPress={() => onPick(each.month)}
             style={styles.month}
           >
-            <Text size="small" color="accent" center allowFontScaling={false}>
-              {monthHeading(each, wording)}
-            </Text>
+            <MonthName name={monthHeading(each, wording)} />
           </Tap>
         ))}
       </Direction>
@@ -67,5 +75,6 @@ const useStyles = themed((colors) => ({
     borderRadius: corner.field,
     backgroundColor: colors.accentTint,
   },
+  word: { marginHorizontal: -space.xs },
   month: { flex: 1, justifyContent: 'center' },
 }));

@@ -26,6 +26,7 @@ section { margin-top: 8px }
 .legend { display: flex; flex-wrap: wrap; align-items: center; gap: 0 8px }
 .legend span { display: flex; align-items: center; gap: 3px }
 .legend svg { width: auto; height: 10px }
+.panels p > small { margin-inline-start: 3px }
 .chart { margin-top: 2px }
 .finding { margin-bottom: 3px }
 .finding bdi { white-space: nowrap }
