@@ -46,6 +46,7 @@ export async function startPhone({
     ...services,
   });
   const runtime = await launcher.start();
+  await runtime.ready;
   const local = (moment) => `${dateAt(moment, clock.zone())} ${timeAt(moment, clock.zone())}`;
 
   const phone = {

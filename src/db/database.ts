@@ -12,18 +12,23 @@ export interface Database {
   transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
 }
 
-export async function openDatabase(connection: SqlConnection): Promise<Database> {
+async function prepare(connection: SqlConnection): Promise<Db> {
   await connection.script('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
   await migrate(connection);
 
-  const db = drizzle(async (sql, values, method) => {
+  return drizzle(async (sql, values, method) => {
     if (method !== 'run' || values.length > 0) return { rows: await connection.query(sql, values) };
     await connection.script(sql);
     return { rows: [] };
   });
+}
+
+/** Work can be queued at once. If the database will not open, all of it fails with that error. */
+export function openDatabase(connection: Promise<SqlConnection>): Database {
   const enqueue = createQueue();
+  const opened = enqueue(() => connection.then(prepare));
   return {
-    read: (work) => enqueue(() => work(db)),
-    transact: (work) => enqueue(() => db.transaction(work)),
+    read: (work) => enqueue(async () => work(await opened)),
+    transact: (work) => enqueue(async () => (await opened).transaction(work)),
   };
 }

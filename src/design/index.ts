@@ -1,7 +1,7 @@
 export { useArrows } from './components/arrows';
 export { Badge } from './components/Badge';
 export { Banner } from './components/Banner';
-export { BelowFold } from './components/BelowFold';
+export { AfterPaint } from './components/AfterPaint';
 export { Button, IconButton } from './components/Button';
 export { Card, CardHeading, TapCard } from './components/Card';
 export { Chip, Choices, Segments, type Option } from './components/Choices';

@@ -8,43 +8,44 @@ import type { Launcher } from './launcher';
 import type { Runtime } from './runtime';
 import { RuntimeProvider } from './RuntimeProvider';
 
-type Outcome = { runtime: Runtime } | { cause: string; wording: Wording };
-
-function attempt(launcher: Launcher): Promise<Outcome> {
-  return launcher.start().then(
-    (runtime) => ({ runtime }),
-    async (error: unknown) => ({
-      cause: error instanceof Error ? error.message : String(error),
-      wording: await launcher.wording(),
-    }),
-  );
+interface Failure {
+  error: unknown;
+  wording: Wording;
 }
 
-/** Holds the splash screen until the records are open. If they will not open it offers Retry, and resets nothing. */
-export function Startup({ launcher, children }: PropsWithChildren<{ launcher: Launcher }>): ReactNode {
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const ready = outcome !== null && (fontsLoaded || fontError !== null);
-
-  useEffect(() => void attempt(launcher).then(setOutcome), [launcher]);
-  useEffect(() => {
-    if (ready) hideSplash();
-  }, [ready]);
-
-  if (!ready) return null;
-  if ('runtime' in outcome) return <RuntimeProvider runtime={outcome.runtime}>{children}</RuntimeProvider>;
-
-  const { t } = outcome.wording;
+function FailureScreen({ error, wording, onRetry }: Failure & { onRetry(): void }): ReactNode {
+  const { t } = wording;
   return (
-    <Stage wording={outcome.wording} appearance="system">
+    <Stage wording={wording} appearance="system">
       <Page title={t('common.appName')}>
         <EmptyNotice icon={DatabaseZap} title={t('startup.title')} body={t('startup.body')}>
-          <Button label={t('common.retry')} onPress={() => attempt(launcher).then(setOutcome)} />
+          <Button label={t('common.retry')} onPress={onRetry} />
           <Text size="caption" color="muted" center>
-            {outcome.cause}
+            {error instanceof Error ? error.message : String(error)}
           </Text>
         </EmptyNotice>
       </Page>
     </Stage>
   );
+}
+
+/** Builds the screens behind the splash while the records open. If they will not, it offers Retry and resets nothing. */
+export function Startup({ launcher, children }: PropsWithChildren<{ launcher: Launcher }>): ReactNode {
+  const [attempt, setAttempt] = useState(launcher.start);
+  const [outcome, setOutcome] = useState<Runtime | Failure | null>(null);
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+
+  useEffect(() => {
+    void attempt
+      .then((runtime) => {
+        setOutcome(runtime);
+        return runtime.ready;
+      })
+      .catch(async (error: unknown) => setOutcome({ error, wording: await launcher.wording() }))
+      .finally(hideSplash);
+  }, [attempt, launcher]);
+
+  if (!outcome || !(fontsLoaded || fontError)) return null;
+  if ('error' in outcome) return <FailureScreen {...outcome} onRetry={() => setAttempt(launcher.retry())} />;
+  return <RuntimeProvider runtime={outcome}>{children}</RuntimeProvider>;
 }

@@ -5,36 +5,26 @@ import { firstSettings, loadPreferences } from './preferences';
 import { createRuntime, type Runtime } from './runtime';
 
 export interface Launcher {
-  /** Starts once, for the screens and the background tasks alike. After a failure it tries again. */
+  /** Starts once, for the screens and the background tasks alike. */
   start(): Promise<Runtime>;
+  /** Starts again after a failure. */
+  retry(): Promise<Runtime>;
   /** The words for a start that failed. */
   wording(): Promise<Wording>;
 }
 
 export function createLauncher(services: Services): Launcher {
-  let running: Promise<Runtime> | null = null;
-
   async function launch(): Promise<Runtime> {
-    const [database, preferences] = await Promise.all([
-      services.storage.connect().then(openDatabase),
-      loadPreferences(services),
-    ]);
-    return createRuntime(services, database, preferences);
+    const database = openDatabase(services.storage.connect());
+    return createRuntime(services, database, await loadPreferences(services));
   }
 
-  function start(): Promise<Runtime> {
-    running ??= launch();
-    running.catch(() => (running = null));
-    return running;
-  }
-
-  // The database opens while React is still loading.
-  void start();
-
+  let running = launch();
   return {
-    start,
+    start: () => running,
+    retry: () => (running = launch()),
     wording: () =>
-      loadPreferences(services).then(
+      running.then(
         ({ wording }) => wording.get(),
         () => createWording(firstSettings(services).language, services.device.locale()),
       ),

@@ -18,6 +18,8 @@ export const RECORDS = 'records';
 
 export interface Runtime extends Omit<Preferences, 'change'> {
   services: Services;
+  /** Settles once the records are open and caught up. Reads and writes need not wait for it. */
+  ready: Promise<void>;
   queries: QueryClient;
   reminders: ReminderKeeper;
   /** Moves each minute. */
@@ -33,11 +35,7 @@ export interface Runtime extends Omit<Preferences, 'change'> {
   respond(response: ReminderResponse): Promise<void>;
 }
 
-export async function createRuntime(
-  services: Services,
-  database: Database,
-  preferences: Preferences,
-): Promise<Runtime> {
+export function createRuntime(services: Services, database: Database, preferences: Preferences): Runtime {
   const { clock } = services;
   const current = (): Moment => momentAt(clock.now(), clock.zone());
   const moment = observable(current());
@@ -97,19 +95,21 @@ export async function createRuntime(
     await reminders.settled();
   }
 
-  await keepTime();
-  const showFailure = (): void => reminders.status.set({ ...reminders.status.get(), failed: true });
-  services.notifications.onResponse((response) => void respond(response).catch(showFailure));
-  services.device.onForeground(() => void refresh().catch(showFailure));
-  clock.onMinute(
-    () =>
-      void keepTime()
-        .then((moved) => (moved ? publish() : undefined))
-        .catch(showFailure),
-  );
+  function listen(): void {
+    const showFailure = (): void => reminders.status.set({ ...reminders.status.get(), failed: true });
+    services.notifications.onResponse((response) => void respond(response).catch(showFailure));
+    services.device.onForeground(() => void refresh().catch(showFailure));
+    clock.onMinute(
+      () =>
+        void keepTime()
+          .then((moved) => (moved ? publish() : undefined))
+          .catch(showFailure),
+    );
+  }
 
   return {
     services,
+    ready: keepTime().then(listen),
     settings: preferences.settings,
     wording: preferences.wording,
     queries,

@@ -8,7 +8,6 @@ import Svg, { Path } from 'react-native-svg';
 import { MARK } from '../mark';
 import { themed, useColors } from '../theme';
 import { space } from '../tokens';
-import { FadeIn } from './FadeIn';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -55,7 +54,7 @@ export function HeaderPage({
         </Row>
         <View>
           <LinearGradient colors={[colors.header, colors.page]} style={styles.fade} />
-          <FadeIn style={[styles.body, { paddingBottom: space.lg + bottom }]}>{children}</FadeIn>
+          <View style={[styles.body, { paddingBottom: space.lg + bottom }]}>{children}</View>
         </View>
       </ScrollView>
     </View>

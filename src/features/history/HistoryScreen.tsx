@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { monthOf, type LocalDate, type Month } from '../../core/time';
-import { BelowFold, Card, MonthStepper, Page } from '../../design';
+import { AfterPaint, Card, MonthStepper, Page } from '../../design';
 import { useWording } from '../../i18n';
 import { useBackUnlessTab, useMoment } from '../../runtime';
 import { AdherenceCard } from './AdherenceCard';
@@ -20,10 +20,10 @@ export function HistoryScreen(): ReactNode {
         <MonthStepper month={month} onChange={setTurnedTo} />
         <DoseCalendar month={month} selected={date} onSelect={setPicked} />
       </Card>
-      <BelowFold>
+      <AfterPaint>
         <DayLog date={date} />
         <AdherenceCard />
-      </BelowFold>
+      </AfterPaint>
     </Page>
   );
 }

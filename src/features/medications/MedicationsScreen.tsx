@@ -3,7 +3,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
 import type { Course } from '../../core/doses/course';
 import {
-  BelowFold,
+  AfterPaint,
   Divider,
   EmptyNotice,
   Loaded,
@@ -59,9 +59,9 @@ export function MedicationsScreen(): ReactNode {
         {(courses) =>
           courses.length > 0 ? (
             courses.map((course, index) => (
-              <BelowFold key={course.medication.id} when={index > 3}>
+              <AfterPaint key={course.medication.id} when={index > 3}>
                 <MedicationCard course={course} />
-              </BelowFold>
+              </AfterPaint>
             ))
           ) : (
             <EmptyNotice icon={Pill} title={t('medication.emptyTitle')} body={t('medication.emptyBody')}>

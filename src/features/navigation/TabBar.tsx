@@ -2,33 +2,43 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { Row, Tap, Text, corner, space, themed, useColors } from '../../design';
+import { AfterPaint, Row, Tap, Text, corner, space, themed, useColors } from '../../design';
 import { useWording } from '../../i18n';
 import { MODE_TABS, useSettings } from '../../runtime';
 import { TABS, type TabName } from './tabs';
 
+function SlidingPill({ index }: { index: number }): ReactNode {
+  const { rtl } = useWording();
+  const styles = useStyles();
+  const transitionDuration = useReducedMotion() ? 0 : 180;
+  return (
+    <Animated.View
+      style={[
+        styles.slider,
+        {
+          transform: [{ translateX: `${(rtl ? -100 : 100) * index}%` }],
+          transitionProperty: 'transform',
+          transitionDuration,
+        },
+      ]}
+    >
+      <View style={styles.pill} />
+    </Animated.View>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t, rtl } = useWording();
+  const { t } = useWording();
   const styles = useStyles();
   const colors = useColors();
-  const still = useReducedMotion();
   const names: TabName[] = ['index', 'medications', MODE_TABS[useSettings().mode], 'assistant', 'more'];
   const active = names.find((name) => name === state.routes[state.index]?.name) ?? 'more';
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <Animated.View
-        style={[
-          styles.slider,
-          {
-            transform: [{ translateX: `${(rtl ? -100 : 100) * names.indexOf(active)}%` }],
-            transitionProperty: 'transform',
-            transitionDuration: still ? 0 : 180,
-          },
-        ]}
-      >
-        <View style={styles.pill} />
-      </Animated.View>
+      <AfterPaint>
+        <SlidingPill index={names.indexOf(active)} />
+      </AfterPaint>
       <Row gap="none" align="start" role="tablist">
         {names.map((name) => {
           const Icon = TABS[name].icon;

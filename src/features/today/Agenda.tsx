@@ -4,7 +4,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useCallback, useState, type ReactNode } from 'react';
 import { isSettled, type AgendaSlot } from '../../core/doses/agenda';
 import { sum } from '../../core/lists';
-import { BelowFold, Button, Card, CardHeading } from '../../design';
+import { AfterPaint, Button, Card, CardHeading } from '../../design';
 import { useWording } from '../../i18n';
 import { useMoment, useRuntime } from '../../runtime';
 import { TimeSlot } from './TimeSlot';
@@ -24,9 +24,9 @@ export function Agenda({ slots }: { slots: AgendaSlot[] }): ReactNode {
   return (
     <>
       {open.map((slot, index) => (
-        <BelowFold key={slot.at} when={index > 0}>
+        <AfterPaint key={slot.at} when={index > 0}>
           <TimeSlot {...slot} />
-        </BelowFold>
+        </AfterPaint>
       ))}
       {settled.length > 0 && (
         <Card>

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { takeAllItems, type AgendaSlot } from '../../core/doses/agenda';
 import { dateAt, timeAt } from '../../core/time';
-import { BelowFold, Button, Column, Row, TARGET, Text, space } from '../../design';
+import { AfterPaint, Button, Column, Row, TARGET, Text, space } from '../../design';
 import { useWording, whenText } from '../../i18n';
 import { useMoment } from '../../runtime';
 import { DoseCard } from './DoseCard';
@@ -58,9 +58,9 @@ export function TimeSlot({ at, items }: AgendaSlot): ReactNode {
         )}
       </Row>
       {items.map(({ course, dose }, index) => (
-        <BelowFold key={dose.id} when={index > 2}>
+        <AfterPaint key={dose.id} when={index > 2}>
           <DoseCard course={course} dose={dose} />
-        </BelowFold>
+        </AfterPaint>
       ))}
     </Column>
   );

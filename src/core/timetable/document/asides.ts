@@ -3,8 +3,7 @@ import { DIALYSIS_WORDS, type Sentence } from './sentences';
 
 const LABEL_REACH = 8;
 
-const hasSchedule = (tokens: Token[]): boolean =>
-  mentions(tokens, 'date', 'range', 'weekdays', 'time');
+const hasSchedule = (tokens: Token[]): boolean => mentions(tokens, 'date', 'range', 'weekdays', 'time');
 
 /** "Born 12/02/1961", "Printed 01/06/2027 3:42 PM" and "2027年1月6日発行". */
 function stamped(tokens: Token[], index: number): Token[] {

@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useForm, useFormState, type FieldErrors } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { draftSchema, type SessionDraft } from '../../../core/dialysis/draft';
 import { couldBeEarly } from '../../../core/dialysis/logInto';
 import { HOUR } from '../../../core/time';
 import { saveDraft, type SaveAnswers, type SaveOutcome } from '../../../db/sessionsChanges';
-import { Button, LeaveGuard, Page, typedResolver, useNotices } from '../../../design';
+import { Button, LeaveGuard, Page, typedResolver, useNotices, useRefusal } from '../../../design';
 import { useWording } from '../../../i18n';
 import { goBack, useMoment, useRuntime } from '../../../runtime';
 import { sessionText } from '../sessionText';
@@ -25,6 +25,7 @@ export function SessionEditor({ saved, draft, lastFillMl, extendedSeries }: Open
   const { newId } = runtime.services.device;
   const moment = useMoment();
   const notices = useNotices();
+  const refuse = useRefusal();
 
   // Fixed on opening, so that the cards do not change places under the finger.
   const [{ id, defaultValues, logging, focus }] = useState(() => ({
@@ -50,12 +51,6 @@ export function SessionEditor({ saved, draft, lastFillMl, extendedSeries }: Open
     if (isSubmitted)
       return form.subscribe({ formState: { values: true }, callback: () => void form.trigger() });
   }, [form, isSubmitted]);
-
-  // The keypad or the footer can cover the error under a field, so the notice repeats the first one.
-  function refuse(errors: FieldErrors<SessionValues>): void {
-    const [first] = Object.values(errors);
-    notices.fail(`${t('common.checkFields')}\n${first?.message ?? ''}`.trim());
-  }
 
   function show(result: SaveOutcome): void {
     setOutcome(result);

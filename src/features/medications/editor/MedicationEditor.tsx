@@ -3,7 +3,7 @@ import { useForm, useFormState } from 'react-hook-form';
 import type { Medication, MedicationInput } from '../../../core/medications/medication';
 import { medicationSchema } from '../../../core/medications/schema';
 import { addMedication, editMedication } from '../../../db/medicationChanges';
-import { BelowFold, Button, LeaveGuard, Page, typedResolver, useNotices, useRefusal } from '../../../design';
+import { AfterPaint, Button, LeaveGuard, Page, typedResolver, useNotices, useRefusal } from '../../../design';
 import { useWording } from '../../../i18n';
 import { goBack, useMoment, useRuntime, useSettings, useWrite } from '../../../runtime';
 import { ExtrasCards } from './ExtrasCards';
@@ -68,10 +68,10 @@ export function MedicationEditor({
     >
       {above?.(form, fillIn)}
       <MedicineCard form={form} />
-      <BelowFold>
+      <AfterPaint>
         <ScheduleCard form={form} saved={medication} />
         <ExtrasCards form={form} />
-      </BelowFold>
+      </AfterPaint>
       <LeaveGuard dirty={isDirty} saved={saved} onSaved={onSaved} />
     </Page>
   );
