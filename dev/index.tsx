@@ -21,9 +21,18 @@ function Phone(): ReactNode {
   );
 }
 
-// As on a phone, a tab that is out of view leaves the layout and the focus order.
-enableScreens();
-globalThis.dev = controls;
-registerRootComponent(Phone);
-// Browser tests set this key, and fetch ahead only before they go offline.
-if (!sessionStorage.getItem('dev.lazy')) setTimeout(controls.keepBundleAtHand, SETTLED_MS);
+function render(): void {
+  // As on a phone, a tab that is out of view leaves the layout and the focus order.
+  enableScreens();
+  registerRootComponent(Phone);
+  // Browser tests set this key, and fetch ahead only before they go offline.
+  if (!sessionStorage.getItem('dev.lazy')) setTimeout(controls.keepBundleAtHand, SETTLED_MS);
+}
+
+// react-native-web throws and catches as it loads. With the bundle's top level on the stack, that makes V8
+// parse the whole bundle again. Rendering waits one more task, so that SQLite's worker starts first.
+queueMicrotask(() => {
+  globalThis.dev = controls;
+  void launcher.start();
+  setTimeout(render);
+});

@@ -1,31 +1,11 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { AfterPaint, Row, Tap, Text, corner, space, themed, useColors } from '../../design';
+import { Row, Tap, Text, space, themed, useColors } from '../../design';
 import { useWording } from '../../i18n';
 import { MODE_TABS, useSettings } from '../../runtime';
+import { TabPill } from './TabPill';
 import { TABS, type TabName } from './tabs';
-
-function SlidingPill({ index }: { index: number }): ReactNode {
-  const { rtl } = useWording();
-  const styles = useStyles();
-  const transitionDuration = useReducedMotion() ? 0 : 180;
-  return (
-    <Animated.View
-      style={[
-        styles.slider,
-        {
-          transform: [{ translateX: `${(rtl ? -100 : 100) * index}%` }],
-          transitionProperty: 'transform',
-          transitionDuration,
-        },
-      ]}
-    >
-      <View style={styles.pill} />
-    </Animated.View>
-  );
-}
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useWording();
@@ -36,9 +16,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <AfterPaint>
-        <SlidingPill index={names.indexOf(active)} />
-      </AfterPaint>
+      <TabPill index={names.indexOf(active)} />
       <Row gap="none" align="start" role="tablist">
         {names.map((name) => {
           const Icon = TABS[name].icon;
@@ -75,8 +53,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
 const useStyles = themed((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.hairline },
-  slider: { position: 'absolute', top: space.sm, start: 0, width: '20%', alignItems: 'center' },
-  pill: { width: 54, height: 30, borderRadius: corner.pill, backgroundColor: colors.accentTint },
   tab: { flex: 1, alignItems: 'center', gap: 6, paddingTop: 12, paddingBottom: space.sm },
   // A long label may borrow its neighbours' margins.
   label: { maxWidth: '120%', marginHorizontal: -6, letterSpacing: -0.2 },
