@@ -9,6 +9,7 @@ import {
 } from '../../core/library';
 import { groupBy } from '../../core/lists';
 import {
+  AfterPaint,
   Banner,
   Button,
   Card,
@@ -71,8 +72,10 @@ function Shelves({ search }: { search: ArticleSearch }): ReactNode {
           <FacetFilter facet="route" filter={filter} search={search} onChange={setFilter} />
         </Row>
       </Column>
-      {shelves.map(([name, articles]) => (
-        <Shelf key={name} name={name} articles={articles} />
+      {shelves.map(([name, articles], index) => (
+        <AfterPaint key={name} when={index > 0}>
+          <Shelf name={name} articles={articles} />
+        </AfterPaint>
       ))}
       {shelves.length === 0 && (
         <EmptyNotice icon={SearchX} title={t('library.noMatch')} body={t('library.noMatchBody')}>

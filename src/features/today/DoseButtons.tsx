@@ -54,6 +54,7 @@ export function DoseButtons({
         <Button grow icon={Check} {...named(t('dose.take'))} onPress={actions.take} />
         {skip}
         <Button
+          grow
           kind="tinted"
           {...named(t('dose.snooze', { minutes: SNOOZE_MINUTES }))}
           onPress={actions.snooze}

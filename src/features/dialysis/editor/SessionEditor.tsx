@@ -5,7 +5,7 @@ import { draftSchema, type SessionDraft } from '../../../core/dialysis/draft';
 import { couldBeEarly } from '../../../core/dialysis/logInto';
 import { HOUR } from '../../../core/time';
 import { saveDraft, type SaveAnswers, type SaveOutcome } from '../../../db/sessionsChanges';
-import { Button, LeaveGuard, Page, typedResolver, useNotices, useRefusal } from '../../../design';
+import { AfterPaint, Button, LeaveGuard, Page, typedResolver, useNotices, useRefusal } from '../../../design';
 import { useWording } from '../../../i18n';
 import { goBack, useMoment, useRuntime } from '../../../runtime';
 import { sessionText } from '../sessionText';
@@ -86,8 +86,10 @@ export function SessionEditor({ saved, draft, lastFillMl, extendedSeries }: Open
       {!logging && plan}
       {mayHaveEnded && <JustEndedOffer form={form} />}
       <MeasurementCards form={form} focus={focus} lastFillMl={lastFillMl} />
-      <StatusCard form={form} saved={saved} />
-      {logging && plan}
+      <AfterPaint>
+        <StatusCard form={form} saved={saved} />
+        {logging && plan}
+      </AfterPaint>
       {outcome && !finished && (
         <OutcomeSheet
           outcome={outcome}

@@ -111,6 +111,7 @@ export function SessionList(): ReactNode {
         renderItem={({ item, index }) => <View style={styles.row}>{draw(item, index)}</View>}
         onEndReached={pages.past.more ? showEarlier : undefined}
         onEndReachedThreshold={1}
+        drawDistance={200}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
