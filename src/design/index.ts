@@ -32,3 +32,4 @@ export { useRefusal } from './forms/useRefusal';
 export { themed, useColors, useDark } from './theme';
 export { TARGET, corner, space, type Colors, type Tone } from './tokens';
 export { FONT_FILES } from './type';
+export { useRoom } from './useRoom';

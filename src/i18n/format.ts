@@ -1,5 +1,6 @@
 import type { Language } from '../core/languages';
 import { range } from '../core/lists';
+import { exact } from '../core/numbers';
 import { addDays, type ClockTime, type LocalDate, type Month } from '../core/time';
 import { firstWeekdayIn, regionFor, type DeviceLocale } from './locale';
 
@@ -51,7 +52,7 @@ export function isolated(text: string): string {
 
 /** Halves go away from zero, and there is no −0. Left to Intl, an iPhone would round them to even. */
 function rounded(value: number, digits: number): number {
-  const scaled = Math.round(Number((Math.abs(value) * 10 ** digits).toPrecision(12)));
+  const scaled = Math.round(exact(Math.abs(value) * 10 ** digits));
   return (Math.sign(value) * scaled) / 10 ** digits || 0;
 }
 

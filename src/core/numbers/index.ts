@@ -1,3 +1,4 @@
 export * from './digits';
+export * from './exact';
 export * from './parseNumber';
 export * from './percent';

@@ -1,7 +1,7 @@
 import { fluidOf, hasLapsed, NO_MEASUREMENTS, type Session } from '../dialysis/session';
 import { sortBy } from '../lists';
 import { dateAt, daysBetween, timeAt, type ClockTime, type LocalDate, type Moment } from '../time';
-import { exact } from './stats';
+import { exact } from '../numbers';
 
 /** A gain is measured only from a session at most this many days earlier. */
 export const MAX_GAIN_DAYS = 7;

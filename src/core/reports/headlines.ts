@@ -1,6 +1,6 @@
 import type { SessionType } from '../dialysis/session';
 import type { Figures } from './figures';
-import { exact } from './stats';
+import { exact } from '../numbers';
 
 export type HeadlineKey = 'completion' | 'before' | 'after' | SessionType | 'wellness';
 

@@ -20,8 +20,3 @@ export function statsOf(values: readonly (number | null)[]): Stats | null {
   const count = known.length;
   return { count, total, mean: total / count, min: Math.min(...known), max: Math.max(...known) };
 }
-
-/** Drops floating-point noise before a comparison with a limit: 64.1 − 63.1 is exactly 1. */
-export function exact(value: number): number {
-  return Math.round(value * 1e9) / 1e9 + 0;
-}

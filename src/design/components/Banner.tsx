@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useColors } from '../theme';
 import { space, type Tone } from '../tokens';
+import { useRoom } from '../useRoom';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -29,7 +30,7 @@ export function Banner({
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}
     >
-      <Row align="start" style={styles.message}>
+      <Row align="start" style={[styles.message, useRoom(170)]}>
         <Icon size={20} color={colors[tone]} />
         <Column gap="none" fill>
           {title ? (
@@ -47,5 +48,5 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { borderRadius: 18, paddingHorizontal: space.md, paddingVertical: 12, justifyContent: 'flex-end' },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, gap: 12 },
+  message: { gap: 12 },
 });

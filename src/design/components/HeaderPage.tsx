@@ -48,7 +48,9 @@ export function HeaderPage({
             <Text role="heading" size="display" color="onHeader" maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
-            <Text color="onHeader">{subtitle}</Text>
+            <Text color="onHeader" maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </Text>
           </Column>
           <Mark />
         </Row>

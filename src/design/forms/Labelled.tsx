@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column } from '../components/Layout';
 import { Text } from '../components/Text';
+import { useRoom } from '../useRoom';
 
 const HALF_WIDTH = 116;
 
@@ -21,9 +22,9 @@ export function Labelled({
   half,
   children,
 }: PropsWithChildren<LabelledProps>): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const room = useRoom(HALF_WIDTH);
   return (
-    <Column style={[styles.field, half && [styles.half, { flexBasis: HALF_WIDTH * fontScale }]]}>
+    <Column style={[styles.field, half && room]}>
       <Text size="caption" weight="semibold" color="muted">
         {label}
       </Text>
@@ -42,4 +43,4 @@ export function Labelled({
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 }, half: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ field: { gap: 6 } });

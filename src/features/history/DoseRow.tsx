@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { Dose } from '../../core/doses/dose';
 import type { Medication } from '../../core/medications/medication';
 import { timeAt } from '../../core/time';
-import { Column, Row, Tap, Text } from '../../design';
+import { Column, Row, Tap, Text, useRoom } from '../../design';
 import { amountText, useWording, whenText } from '../../i18n';
 import { useMoment } from '../../runtime';
 import { DoseBadge } from './DoseBadge';
@@ -30,8 +30,8 @@ export function DoseRow({
         accessibilityHint={t('history.editLog')}
         onPress={() => setEditing(true)}
       >
-        <Row>
-          <Column gap="none" fill>
+        <Row wrap>
+          <Column gap="none" style={useRoom(140)}>
             <Text weight="bold">{title}</Text>
             <Text size="caption" color="muted">
               {t('common.pair', { first: time, second: amountText(dose.amount, dose.doseUnit, wording) })}

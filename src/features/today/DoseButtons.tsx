@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Undo from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { AgendaItem } from '../../core/doses/agenda';
 import { isLogged } from '../../core/doses/dose';
 import { SNOOZE_MINUTES } from '../../core/doses/log';
@@ -51,7 +52,7 @@ export function DoseButtons({
   if (dose.status === 'pending') {
     return (
       <Row wrap>
-        <Button grow icon={Check} {...named(t('dose.take'))} onPress={actions.take} />
+        <Button style={styles.take} icon={Check} {...named(t('dose.take'))} onPress={actions.take} />
         {skip}
         <Button
           grow
@@ -86,3 +87,6 @@ export function DoseButtons({
     </Row>
   );
 }
+
+// Snooze grows only when it wraps onto its own line.
+const styles = StyleSheet.create({ take: { flexGrow: 100 } });

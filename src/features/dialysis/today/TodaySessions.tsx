@@ -7,7 +7,7 @@ import { awaitsAnswer } from '../../../core/dialysis/days';
 import type { SeriesSpan } from '../../../core/dialysis/series';
 import type { Session } from '../../../core/dialysis/session';
 import type { SessionsToday } from '../../../db/sessionsToday';
-import { Banner, Button, Card, Column, IconTile, Row, Tap, Text } from '../../../design';
+import { Banner, Button, Card, Column, IconTile, Row, Tap, Text, useRoom } from '../../../design';
 import { useWording, whenText } from '../../../i18n';
 import { useMoment } from '../../../runtime';
 import { AddSessionButton } from '../AddSessionButton';
@@ -32,9 +32,10 @@ function NextSession({ session }: { session?: Session }): ReactNode {
       </Column>
     </>
   );
-  if (!session) return <Row style={styles.next}>{content}</Row>;
+  const style = [styles.next, useRoom(136)];
+  if (!session) return <Row style={style}>{content}</Row>;
   return (
-    <Tap label={format.list([title, when])} onPress={() => openSession(session.id)} style={styles.next}>
+    <Tap label={format.list([title, when])} onPress={() => openSession(session.id)} style={style}>
       {content}
     </Tap>
   );
@@ -78,6 +79,6 @@ export function TodaySessions({ open, ending }: SessionsToday): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingVertical: 12 },
-  next: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, flexBasis: 136, gap: 12 },
+  next: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flexShrink: 1 },
 });

@@ -1,9 +1,9 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Report } from '../../../core/reports';
-import { Column, IconTile, Row, space, TapCard, Text, useColors, type Tone } from '../../../design';
+import { Column, IconTile, Row, space, TapCard, Text, useColors, type Tone, useRoom } from '../../../design';
 import { widestWordOf } from '../../../design/charts';
 import { useWording } from '../../../i18n';
 import { tilesOf, type Tile } from '../headlines';
@@ -51,7 +51,6 @@ interface TileProps {
 
 function HeadlineTile({ tile, titleWidth, onPress }: TileProps): ReactNode {
   const { format } = useWording();
-  const { fontScale } = useWindowDimensions();
   const half = useHalfWidth(Math.max(136, titleWidth + 2 * PADDING));
   const { section, title, value, unit, caption, change, previous } = tile;
   const spoken = [
@@ -65,7 +64,7 @@ function HeadlineTile({ tile, titleWidth, onPress }: TileProps): ReactNode {
     <TapCard label={format.list(spoken)} onPress={onPress} style={[styles.tile, half]}>
       <Row wrap>
         <IconTile icon={SECTION_ICONS[section]} size={28} />
-        <Text size="caption" weight="bold" style={[styles.grow, { flexBasis: titleWidth * fontScale }]}>
+        <Text size="caption" weight="bold" style={useRoom(titleWidth)}>
           {title}
         </Text>
       </Row>
