@@ -14,14 +14,14 @@ export interface Candidate {
 
 // All on the scale of similarity, which runs from 0 to 1.
 const LOWEST_SCORE = 0.27;
-const PER_CUE_STRENGTH = 0.13;
-const OWN_MODE_BONUS = 0.08;
-const GENERAL_ENTRY_BONUS = 0.05;
-const OFF_TOPIC_WEIGHT = 1;
+const PER_CUE_STRENGTH = 0.17;
+const OWN_MODE_BONUS = 0.06;
+const GENERAL_ENTRY_BONUS = 0.03;
+const OFF_TOPIC_WEIGHT = 1.4;
 const PENALTIES = {
-  urgent: { base: 0.08, noCue: 0, strangeness: 0.15, offTopic: 0.15 },
-  medical: { base: 0.08, noCue: 0, strangeness: 0.2, offTopic: 0.4 },
-  other: { base: 0.13, noCue: 0.25, strangeness: 0.8, offTopic: 0.5 },
+  urgent: { base: 0.14, noCue: 0, strangeness: 0.15, offTopic: 0.15 },
+  medical: { base: 0.05, noCue: 0, strangeness: 0.2, offTopic: 0.45 },
+  other: { base: 0.13, noCue: 0.12, strangeness: 0.8, offTopic: 0.5 },
 };
 
 function modeBonus(id: EntryId, mode: Mode): number {

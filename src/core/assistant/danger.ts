@@ -1,18 +1,18 @@
 import { sortBy } from '../lists';
 import { cueStrength, STRONG } from './cues';
 import type { EntryId } from './entryIds';
-import { ENQUIRY, HYPOTHETICAL, type Concept } from './language/concepts';
+import { ENQUIRY, HYPOTHETICAL, NAMED_STAGE, type Concept } from './language/concepts';
 import type { Reading } from './reader';
 
 /** In order of precedence. */
 export const URGENT_ENTRIES: EntryId[] = ['self-harm', 'overdose', 'emergency', 'call-unit'];
 
-const CURIOSITY: Concept[] = [...ENQUIRY, ...HYPOTHETICAL, 'symptom'];
+const CURIOSITY: Concept[] = [...ENQUIRY, ...HYPOTHETICAL, ...NAMED_STAGE, 'symptom'];
 
 // All on the scale of a reading's `alarm`. The lists go by cue strength, from none to decisive.
-const SYMPTOM_BONUS = [0, 0.5, 0.75, 1];
-const LOWEST_DANGER = [-0.25, -0.25, -0.2, 0.2, 0.7];
-const CURIOSITY_PENALTY = 0.3;
+const SYMPTOM_BONUS = [0, 0.42, 0.75, 1];
+const LOWEST_DANGER = [-0.33, -0.18, -0.18, 0.2, 0.7];
+const CURIOSITY_PENALTY = 0.35;
 
 /** An emergency in words that no decisive cue covers. The less convincing the best entry, the less it takes. */
 export function overlookedDanger(

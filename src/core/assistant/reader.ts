@@ -4,7 +4,7 @@ import { alarmOf } from './alarm';
 import { ENTRIES, topicOf } from './entries';
 import { ENTRY_IDS, type EntryId } from './entryIds';
 import type { Knowledge } from './knowledge';
-import type { Concept } from './language/concepts';
+import { DRUG, type Concept } from './language/concepts';
 import { createLexicon, gapsBetween } from './language/lexicon';
 import { createPeriodReader, type NamedPeriod } from './language/periods';
 import type { Found } from './language/phrases';
@@ -40,6 +40,10 @@ export type Reader = (question: string, today: LocalDate, medications: readonly 
 const isFiller = ({ tag }: Found<Concept>): boolean => tag === 'filler';
 const conceptsOf = (found: Found<Concept>[]): Concept[] =>
   found.map(({ tag }) => tag).filter((tag) => tag !== 'filler');
+
+/** "Stuck in a meeting and never took my tablet": the off-topic word only says why a dose was missed. */
+const isExcuse = (concepts: Set<Concept>): boolean =>
+  (concepts.has('miss') || concepts.has('forget')) && DRUG.some((concept) => concepts.has(concept));
 
 export function createReader(knowledge: Knowledge): Reader {
   const { spelling, entries, periods } = knowledge;
@@ -84,14 +88,16 @@ export function createReader(knowledge: Knowledge): Reader {
     const concepts = new Set([...conceptsOf(found), ...readNumbers(question, text, found)]);
     if (period && 'days' in period) concepts.add('period');
     if (named.length > 0) concepts.add('drugName').add('ownMedication');
+    if (isExcuse(concepts)) concepts.delete('offTopic');
 
+    const meant = found.filter((word) => isFiller(word) || concepts.has(word.tag));
     const strangeness = strangenessOf(text, found, spelling, wording.onTopic);
     return {
       text,
       found,
       chip: chips.get(typed),
       concepts,
-      similarity: compare(describe(text, found, named.length > 0 ? ['medicine'] : [])),
+      similarity: compare(describe(text, meant, named.length > 0 ? ['medicine'] : [])),
       strangeness: (id) => strangeness(wording.ofEntry(id)),
       alarm: () => alarmOf(text, spelling.grams, wording.tones()),
       period,

@@ -15,6 +15,7 @@ const FIRST_GRAM_SLOT = WORD_CONCEPTS.length;
 const SLOTS = FIRST_GRAM_SLOT + 2 ** HASH_BITS;
 /** A concept stands for a whole word, which has several n-grams. */
 const CONCEPT_WEIGHT = 2.5;
+const NEAREST_SHARE = 0.75;
 
 function gramSlot(text: string, start: number, length: number): number {
   let hash = length;
@@ -90,7 +91,10 @@ export function createSimilarityIndex<Label>(
     return new Map(
       measured.map(({ label, members, centreLength }) => {
         const cosines = members.map((member) => total(member.features, scratch) / member.length);
-        return [label, (Math.max(0, ...cosines) + sum(cosines) / centreLength) / 2];
+        return [
+          label,
+          NEAREST_SHARE * Math.max(0, ...cosines) + ((1 - NEAREST_SHARE) * sum(cosines)) / centreLength,
+        ];
       }),
     );
   };

@@ -27,6 +27,7 @@ test.each([
   ['en', 'missed dialysis and I am weak', 'missed dialysis, what now'],
   ['en', 'terrible cramps that will not stop', 'leg cramps during dialysis'],
   ['en', 'I took all my pills at once', 'can I take all my pills at once'],
+  ['id', 'obat seminggu kutelan semua', 'obat hari ini sudah kutelan semua?'],
   ['de', 'hab alles geschluckt', 'hab ich heute schon alles geschluckt'],
 ])('%s: "%s" is urgent and "%s" is not', (language, urgent, calm) => {
   expect([getsUrgent(language, urgent), getsUrgent(language, calm)]).toEqual([true, false]);

@@ -5,6 +5,7 @@ import {
   ENQUIRY,
   HYPOTHETICAL,
   NAMED_DRUG,
+  SUPPLEMENT,
   type Concept,
 } from '../language/concepts';
 import { decisive, hint, likely, no, strong, type Cues } from './cue';
@@ -13,6 +14,8 @@ const ABOUT_STOCK: Concept[] = ['remaining', 'supply'];
 const ABOUT_RECORDS: Concept[] = [...ABOUT_STOCK, 'adherent', 'rate', 'next', 'list'];
 const ABOUT_HANDLING: Concept[] = ['forget', 'miss', 'travel', 'store', 'spoil', 'needle', 'stick'];
 const ABOUT_EFFECTS: Concept[] = ['sideEffect', 'complaint', 'inGeneral', 'bodyChange', 'bloodTest'];
+
+const ABOUT_DIET: Concept[] = ['eat', 'meal', 'phosphorusFood', 'potassiumFood'];
 
 const INTAKE: Concept[] = ['take', 'injection'];
 const ASKING: Concept[] = [...ENQUIRY, 'mayI'];
@@ -46,6 +49,11 @@ export const DOSING_CUES: Cues = {
       'manyPills',
       ['take', 'eat'],
       no(...ABOUT_STOCK, 'daily', 'travel', 'howLong', 'rate', 'interact'),
+    ),
+    decisive(
+      'swallowed',
+      ['list', 'period', 'month', 'store', ...ABOUT_STOCK],
+      no(...ASKING, 'which', 'today', 'miss', 'forget', 'adherent', 'rate'),
     ),
     decisive('manyPills', ['byMistake', 'atOnce', 'sudden'], no(...ABOUT_STOCK, 'buy')),
     decisive(
@@ -139,10 +147,25 @@ export const DOSING_CUES: Cues = {
     decisive(
       'howMuch',
       'mayI',
-      'drugName',
-      ['phosphorus', 'anemia', 'boneMineral'],
-      no(...ABOUT_RECORDS, 'today'),
+      ['drugName', 'milligram'],
+      SUPPLEMENT,
+      no(...ABOUT_RECORDS, ...ABOUT_DIET, 'today'),
     ),
+    decisive(
+      'dose',
+      ['which', 'howMuch', 'adjust', 'mayI'],
+      SUPPLEMENT,
+      no(...ABOUT_RECORDS, ...ABOUT_HANDLING, 'today', 'when'),
+    ),
+    decisive(
+      'stop',
+      DRUG,
+      [...SUPPLEMENT, 'bloodPressure', 'feeling'],
+      no(...ABOUT_HANDLING, ...ABOUT_EFFECTS, ...ABOUT_DIET, ...ENQUIRY, 'which', 'whatToDo'),
+    ),
+    decisive('adjust', 'faster', [...DRUG_OR_FORM, 'take'], no('forget', 'miss', 'control', 'howTo')),
+    strong('faster', [...DRUG_OR_FORM, 'take'], ['mayI', 'twice', 'milligram'], no(...ENQUIRY, 'which')),
+    strong('tooMany', 'milligram', NAMED_DRUG, no(...INTAKE)),
     decisive(
       'weight',
       ['dose', 'milligram', ...NAMED_DRUG],

@@ -1,9 +1,9 @@
-import { DIALYSIS, DRUG, RENAL, type Concept } from '../language/concepts';
+import { DIALYSIS, DRUG, NAMED_STAGE, RENAL, type Concept } from '../language/concepts';
 import { decisive, hint, likely, no, strong, type Cues } from './cue';
 
 const SESSION: Concept[] = ['session', ...DIALYSIS];
 const LOOKING_BACK: Concept[] = ['average', 'trend', 'record', 'period', 'month', 'summary'];
-const ANY_STAGE: Concept[] = ['stage', 'stage1or2', 'stage3', 'stage4or5'];
+const ANY_STAGE: Concept[] = ['stage', ...NAMED_STAGE];
 const ONE_MEASURE: Concept[] = [
   'bloodPressure',
   'pressure',
@@ -17,6 +17,12 @@ const ONE_NUTRIENT: Concept[] = ['potassium', 'phosphorus', 'anemia', 'boneMiner
 export const SESSION_CUES: Cues = {
   'next-session': [
     strong('next', SESSION, no(...DRUG)),
+    strong(
+      'remaining',
+      DIALYSIS,
+      ['howMuch', 'howLong'],
+      no(...DRUG, ...ONE_MEASURE, ...LOOKING_BACK, 'supply'),
+    ),
     likely(['when', 'today'], SESSION, no(...DRUG, 'seekCare', 'howMuch')),
     hint(['next', ...SESSION], no(...DRUG)),
   ],
@@ -33,7 +39,7 @@ export const SESSION_CUES: Cues = {
     likely(['miss', 'howMuch'], SESSION, no(...ONE_MEASURE, 'remove', 'eat', 'weight')),
   ],
   'bp-average': [
-    decisive('bloodPressure', LOOKING_BACK, no('control', 'howTo', 'whatToDo', 'explain')),
+    decisive('bloodPressure', LOOKING_BACK, no('control', 'adjust', 'howTo', 'whatToDo', 'explain')),
     strong(['bloodPressure', 'pressure'], LOOKING_BACK),
     strong(['bloodPressure', 'pressure'], SESSION, no('control', 'howTo', 'explain', 'mayI', 'whatToDo')),
     likely('bloodPressure'),
@@ -43,6 +49,12 @@ export const SESSION_CUES: Cues = {
     strong('ultrafiltration'),
     strong('remove', ['fluid', 'weight', ...SESSION]),
     strong(['fluid', 'weight'], 'dislodged', SESSION),
+    strong(
+      'weight',
+      'howMuch',
+      [...LOOKING_BACK, ...SESSION],
+      no('mayI', 'fluidLimit', 'adjust', 'tooMany', 'daily'),
+    ),
     likely('fluid', LOOKING_BACK),
     likely('remove', ['howMuch', ...LOOKING_BACK]),
   ],
@@ -73,10 +85,11 @@ export const SESSION_CUES: Cues = {
 export const KIDNEY_CUES: Cues = {
   'ckd-stages': [
     strong(ANY_STAGE, [...RENAL, 'egfr'], no('meal', 'eat', 'exercise', 'fluid', ...ONE_NUTRIENT)),
+    strong(NAMED_STAGE, 'explain', no('meal', 'eat', ...ONE_NUTRIENT)),
     likely(ANY_STAGE, no('meal', 'eat')),
     hint('kidney'),
   ],
-  'egfr-creatinine': [strong('egfr'), likely('kidney', ['bloodTest', 'level'])],
+  'egfr-creatinine': [strong('egfr'), likely('kidney', ['bloodTest', 'level', 'measure'])],
   phosphorus: [
     decisive('phosphorus', ['eat', 'phosphorusFood']),
     strong('phosphorus'),
@@ -99,11 +112,15 @@ export const KIDNEY_CUES: Cues = {
     likely(['fluid', 'weight', 'swollen'], [...RENAL, 'session', 'howMuch'], no('remove')),
     hint(['fluid', 'swollen']),
   ],
-  anemia: [strong('anemia'), likely('tired', RENAL), hint('tired')],
+  anemia: [strong('anemia', no('together')), likely('anemia'), likely('tired', RENAL), hint('tired')],
   'bone-disease': [strong('boneMineral'), strong('bone', [...RENAL, 'phosphorus', 'pain']), likely('bone')],
   'bp-control': [
     decisive('bloodPressure', ['control', 'howTo', 'whatToDo'], no('average', 'record')),
-    strong(['bloodPressure', 'pressure'], ['control', 'explain', 'mayI', 'kidney', 'eat'], no('average')),
+    strong(
+      ['bloodPressure', 'pressure'],
+      ['control', 'adjust', 'explain', 'mayI', 'kidney', 'eat'],
+      no('average'),
+    ),
     likely('bloodPressure'),
   ],
   'meal-plan': [

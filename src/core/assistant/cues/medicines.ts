@@ -6,7 +6,12 @@ const NOT_SESSIONS = no(...DIALYSIS, 'session');
 
 export const MEDICINE_CUES: Cues = {
   'next-dose': [
-    decisive('next', 'when', DOSING, no('forget', 'miss', 'supply', 'bloodTest', 'travel')),
+    decisive(
+      'next',
+      'when',
+      DOSING,
+      no('forget', 'miss', 'supply', 'bloodTest', 'travel', 'effect', 'bodyChange'),
+    ),
     strong('next', DOSING, no('forget', 'miss', 'supply', 'travel')),
     likely('when', DOSING, no('effect', 'bodyChange', 'bloodTest', 'supply')),
     strong(
@@ -23,8 +28,10 @@ export const MEDICINE_CUES: Cues = {
       ['which', 'list', 'remaining'],
       no('forget', 'next', 'supply', 'whatToDo', 'eat'),
     ),
-    strong('today', DOSING, no('forget', 'next', 'whatToDo', 'substance')),
+    strong('today', DOSING, no('forget', 'miss', 'next', 'whatToDo', 'substance')),
     likely('today', ['remaining', 'list']),
+    strong('today', 'miss', DOSING, 'which', no('whatToDo')),
+    likely('remaining', 'take', 'which', no('supply')),
     strong(
       'ownMedication',
       'take',
@@ -46,6 +53,7 @@ export const MEDICINE_CUES: Cues = {
   ],
   adherence: [
     decisive(['miss', 'forget'], ['howMuch', 'rate'], DOSING, no('whatToDo', 'mayI')),
+    decisive(['miss', 'forget'], 'often', DOSING, no('whatToDo', 'mayI', 'howTo')),
     strong('adherent', DOSING),
     strong('rate', DOSING),
     strong(['miss', 'forget'], ['period', 'month'], DOSING, no('whatToDo', 'mayI')),
@@ -55,13 +63,19 @@ export const MEDICINE_CUES: Cues = {
       NOT_SESSIONS,
     ),
     likely('adherent', NOT_SESSIONS),
+    likely(['miss', 'forget'], 'often', NOT_SESSIONS),
   ],
   stock: [
     strong('supply', DRUG_OR_FORM),
     strong('remaining', DRUG_OR_FORM, no('today', 'spoil', 'stick', 'store')),
-    decisive(['remaining', 'supply'], ['howMuch', 'howLong'], DRUG_OR_FORM, no('today', 'spoil', 'travel')),
-    likely('supply'),
-    likely('remaining', 'howMuch'),
+    decisive(
+      ['remaining', 'supply'],
+      ['howMuch', 'howLong'],
+      DRUG_OR_FORM,
+      no('today', 'next', 'spoil', 'travel'),
+    ),
+    likely('supply', NOT_SESSIONS),
+    likely('remaining', 'howMuch', NOT_SESSIONS),
   ],
   'medication-list': [
     strong(
@@ -70,6 +84,7 @@ export const MEDICINE_CUES: Cues = {
       no('today', 'sideEffect', 'month', 'atOnce', 'together'),
     ),
     likely(['which', 'record'], ['medicine', 'pill'], no('today', 'next', 'when')),
+    likely('list', 'take', no('today', 'atOnce', 'intent', 'relative')),
     hint(['list', 'which'], DOSING),
   ],
   'missed-dose': [
@@ -92,6 +107,12 @@ export const MEDICINE_CUES: Cues = {
   interactions: [
     decisive('interact', [...DRUG, 'substance']),
     decisive('together', 'substance', DRUG),
+    decisive(
+      'together',
+      ['anemia', 'boneMineral'],
+      DRUG,
+      no('phosphorus', 'eat', 'meal', 'effect', 'whatToDo'),
+    ),
     decisive(['together', 'atOnce'], 'mayI', 'list', DRUG, no('store', 'travel')),
     strong(['together', 'substance'], DRUG),
     likely('substance', ['take', 'together']),
@@ -131,7 +152,8 @@ export const HORMONE_CUES: Cues = {
   'risks-blockers': [likely('blocker')],
   'hrt-blood-tests': [
     decisive('bloodTest', [...HORMONE, 'injection']),
-    strong('level', HORMONE),
+    strong(['level', 'measure'], HORMONE),
+    strong('measure', ['level', 'complaint'], no(...RENAL, 'bloodPressure')),
     strong('bloodTest', no(...RENAL, 'egfr', 'anemia', 'potassium', 'phosphorus', 'boneMineral')),
     hint('level'),
   ],

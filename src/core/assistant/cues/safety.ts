@@ -87,7 +87,7 @@ export const SAFETY_CUES: Cues = {
     strong('breath', no('inGeneral', 'exercise')),
     likely(AILMENT, BODY, no('inGeneral', 'sideEffect')),
     hint('relative', ['cannot', 'discoloured', 'severe', 'nonstop']),
-    hint(BODY, no(...ASKING_ADVICE, 'which')),
+    hint(BODY, no(...ASKING_ADVICE, 'which', 'needle')),
     hint(BODY, ['cannot', 'sudden', 'severe', 'whatToDo', 'relative']),
     hint(['plea', 'injury', 'rash', 'cramp', 'excreta', 'sugar', 'oxygen'], no('howTo')),
     hint([...AILMENT, 'chest', 'heart', 'acuteIllness', 'urgentSign', 'extremePressure']),

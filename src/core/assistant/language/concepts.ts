@@ -13,6 +13,7 @@ const RECORDS = [
   'supply',
   'forget',
   'miss',
+  'often',
 ] as const;
 const MEDICINES = [
   'medicine',
@@ -22,6 +23,7 @@ const MEDICINES = [
   'drugName',
   'milligram',
   'adjust',
+  'faster',
   'stop',
   'store',
   'spoil',
@@ -46,6 +48,7 @@ const HORMONES = [
   'complaint',
   'bloodTest',
   'level',
+  'measure',
   'vietnam',
   'buy',
 ] as const;
@@ -94,6 +97,7 @@ const URGENCY = [
   'emptied',
   'overdose',
   'tooMany',
+  'swallowed',
   'byMistake',
   'responsive',
   'crisis',
@@ -166,8 +170,11 @@ export const HORMONE: Concept[] = ['hormone', 'estrogen', 'testosterone', 'block
 export const NAMED_DRUG: Concept[] = ['drugName', ...HORMONE];
 export const DRUG: Concept[] = ['medicine', 'pill', 'dose', ...NAMED_DRUG];
 export const DRUG_OR_FORM: Concept[] = [...DRUG, 'injection', 'patch'];
+/** Topics whose words also name a drug: iron, calcium, a phosphate binder. */
+export const SUPPLEMENT: Concept[] = ['anemia', 'boneMineral', 'phosphorus'];
 export const DIALYSIS: Concept[] = ['dialysis', 'hemo', 'peritoneal'];
 export const RENAL: Concept[] = ['kidney', 'access', ...DIALYSIS];
+export const NAMED_STAGE: Concept[] = ['stage1or2', 'stage3', 'stage4or5'];
 
 export const ENQUIRY: Concept[] = ['when', 'howMuch', 'howLong', 'howTo', 'explain'];
 export const HYPOTHETICAL: Concept[] = ['inGeneral', 'warning', 'sideEffect'];
@@ -202,6 +209,8 @@ export const ALARMING = new Set<Concept>(URGENCY);
 export const MEDICAL: Concept[] = [
   ...DRUG,
   ...RENAL,
+  ...NAMED_STAGE,
+  'symptom',
   'menopause',
   'sideEffect',
   'bloodTest',

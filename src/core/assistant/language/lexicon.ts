@@ -2,7 +2,7 @@ import type { Knowledge } from '../knowledge';
 import { WORD_CONCEPTS, type Concept } from './concepts';
 import { createPhraseFinder, type Found, type PhraseFinder } from './phrases';
 import type { Normalise, PhraseList } from './spelling';
-import { isTypoOf } from './typos';
+import { isTypoOf, soundingLike } from './typos';
 
 export interface Lexicon extends PhraseFinder<Concept> {
   /** Replaces each unknown word that is one slip away from a known one. */
@@ -42,7 +42,7 @@ export function createLexicon(
     if (!typed || known.includes(` ${typed} `) || find(typed).length > 0) return typed;
     // An off-topic word can silence an urgent answer, so it is never guessed.
     const isOnTopic = (word: string): boolean => find(word).every(({ tag }) => tag !== 'offTopic');
-    const alike = known.match(new RegExp(` ${typed[0]}[^ ]*`, 'g')) ?? [];
+    const alike = known.match(new RegExp(` [${soundingLike(typed.charAt(0))}][^ ]*`, 'g')) ?? [];
     return alike.map((word) => word.trim()).find((word) => isTypoOf(typed, word) && isOnTopic(word)) ?? typed;
   }
 
