@@ -1,6 +1,7 @@
 const { transform } = require('jest-expo/jest-preset');
 
-const SHIPPED_UNCOMPILED = '(jest-)?@?react-native|@?expo|@shopify|lucide|standard-navigation|d3-|internmap|uuid';
+const SHIPPED_UNCOMPILED =
+  '(jest-)?@?react-native|@?expo|@shopify|lucide|standard-navigation|d3-|internmap|uuid';
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   transform: {
