@@ -29,7 +29,10 @@ export const controls = {
   setZone: (zone: string): Promise<void> => outside(() => devClock.setZone(zone)),
   setPermission: (state: Permission): Promise<void> => outside(() => devReminders.setPermission(state)),
   async pendingReminders(): Promise<HeldReminder[]> {
-    await (await launcher.start()).reminders.settled();
+    const { read, reminders } = await launcher.start();
+    // An empty read waits for the writes before it.
+    await read(async () => {});
+    await reminders.settled();
     return devReminders.pending();
   },
   async keepBundleAtHand(): Promise<void> {

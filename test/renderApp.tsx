@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { readdirSync } from 'node:fs';
 import { Startup } from '../src/runtime/Startup';
@@ -22,4 +22,7 @@ export async function renderApp(phone, location = '/') {
       <ExpoRoot context={routes} location={location} />
     </Startup>,
   );
+  await act(() => phone.runtime.ready);
+  // The first rebuild follows the first screen's reads, so the screen is complete after it.
+  await act(phone.runtime.reminders.settled);
 }
