@@ -14,22 +14,21 @@ import { DoseBadge } from '../history';
 import { MedicationHeading } from '../medications';
 import { DoseButtons } from './DoseButtons';
 import { Swipe } from './Swipe';
-import { useDoseActions } from './useDoseActions';
+import { useDoseActions, type Foresee } from './useDoseActions';
 
-export function DoseCard({ course, dose }: AgendaItem): ReactNode {
+export function DoseCard({ course, dose, foresee }: AgendaItem & { foresee: Foresee }): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const moment = useMoment();
   const { now, zone } = moment;
-  const actions = useDoseActions([{ course, dose }]);
+  const actions = useDoseActions([{ course, dose }], foresee);
   const [asking, setAsking] = useState(false);
 
   const { medication } = course;
   const amount = amountText(dose.amount, dose.doseUnit, wording);
   const place = cyclePlace(medication, dose.localDate);
   const crowding = isLogged(dose) ? null : crowdedBy(course, dose, Math.max(now, dose.scheduledAt));
-  const take = async (): Promise<void> =>
-    isRiskyToTake(course, dose, now) ? setAsking(true) : actions.take();
+  const take = (): void => (isRiskyToTake(course, dose, now) ? setAsking(true) : actions.take());
 
   const card = (
     <Card style={styles.card}>
@@ -73,7 +72,10 @@ export function DoseCard({ course, dose }: AgendaItem): ReactNode {
             when: whenText(crowdedBy(course, dose, now) ?? now, moment, wording),
           })}
           confirmLabel={t('dose.takeAnyway')}
-          onConfirm={() => actions.take().then(() => setAsking(false))}
+          onConfirm={() => {
+            setAsking(false);
+            actions.take();
+          }}
           onClose={() => setAsking(false)}
         />
       )}

@@ -1,32 +1,39 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { useState, type ReactNode } from 'react';
+import { useOptimistic, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { takeAllItems, type AgendaSlot } from '../../core/doses/agenda';
+import { answerDose } from '../../core/doses/log';
 import { dateAt, timeAt } from '../../core/time';
 import { AfterPaint, Button, Column, Row, TARGET, Text, space } from '../../design';
 import { useWording, whenText } from '../../i18n';
 import { useMoment } from '../../runtime';
 import { DoseCard } from './DoseCard';
-import { useDoseActions } from './useDoseActions';
+import { useDoseActions, type Foresee } from './useDoseActions';
 
-export function TimeSlot({ at, items }: AgendaSlot): ReactNode {
+export function TimeSlot({ at, items: saved }: AgendaSlot): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const moment = useMoment();
+  const [items, foresee] = useOptimistic(saved, (shown, { ids, status }: Parameters<Foresee>[0]) =>
+    shown.map(({ course, dose }) => ({
+      course,
+      dose: ids.includes(dose.id) ? answerDose(dose, null, { status }, moment.now).dose : dose,
+    })),
+  );
   const [takenTogether, setTakenTogether] = useState<string[]>([]);
   const open = takeAllItems(items, moment.now);
   const undoable = items.filter(({ dose }) => dose.status === 'taken' && takenTogether.includes(dose.id));
-  const { take } = useDoseActions(open);
-  const { undo } = useDoseActions(undoable);
+  const { take } = useDoseActions(open, foresee);
+  const { undo } = useDoseActions(undoable, foresee);
   const takeLabel = t(open[0]?.dose.notLogged ? 'history.takeDay' : 'dose.takeAll');
   const title =
     dateAt(at, moment.zone) === moment.today
       ? format.time(timeAt(at, moment.zone))
       : whenText(at, moment, wording);
 
-  function takeAll(): Promise<void> {
+  function takeAll(): void {
     setTakenTogether(open.map(({ dose }) => dose.id));
-    return take();
+    take();
   }
 
   return (
@@ -59,7 +66,7 @@ export function TimeSlot({ at, items }: AgendaSlot): ReactNode {
       </Row>
       {items.map(({ course, dose }, index) => (
         <AfterPaint key={dose.id} when={index > 2}>
-          <DoseCard course={course} dose={dose} />
+          <DoseCard course={course} dose={dose} foresee={foresee} />
         </AfterPaint>
       ))}
     </Column>
