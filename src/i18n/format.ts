@@ -1,6 +1,6 @@
 import type { Language } from '../core/languages';
 import { range } from '../core/lists';
-import { exact } from '../core/numbers';
+import { rounded } from '../core/numbers';
 import { addDays, type ClockTime, type LocalDate, type Month } from '../core/time';
 import { firstWeekdayIn, regionFor, type DeviceLocale } from './locale';
 
@@ -48,12 +48,6 @@ const LIST_MARKS: Partial<Record<Language, string>> = { zh: '、', ja: '、', ar
 /** Keeps a text's own direction inside Arabic. One that begins with an isolated part is an Arabic phrase. */
 export function isolated(text: string): string {
   return `${/^[\u2066-\u2068]/.test(text) ? '\u2067' : '\u2068'}${text}\u2069`;
-}
-
-/** Halves go away from zero, and there is no −0. Left to Intl, an iPhone would round them to even. */
-function rounded(value: number, digits: number): number {
-  const scaled = Math.round(exact(Math.abs(value) * 10 ** digits));
-  return (Math.sign(value) * scaled) / 10 ** digits || 0;
 }
 
 /** Building an Intl formatter is slow, so each is built once. */

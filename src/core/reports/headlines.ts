@@ -1,6 +1,6 @@
 import type { SessionType } from '../dialysis/session';
 import type { Figures } from './figures';
-import { exact } from '../numbers';
+import { exact, rounded } from '../numbers';
 
 export type HeadlineKey = 'completion' | 'before' | 'after' | SessionType | 'wellness';
 
@@ -9,8 +9,6 @@ export interface Headline {
   value: number;
   dia?: number;
 }
-
-const whole = (value: number): number => exact(Math.sign(value) * Math.round(exact(Math.abs(value))));
 
 /** Always a rate or a mean, never a total, so that periods of unequal length compare. */
 export function headlineOf(key: HeadlineKey, figures: Figures): Headline | null {
@@ -21,14 +19,14 @@ export function headlineOf(key: HeadlineKey, figures: Figures): Headline | null 
     case 'before':
     case 'after': {
       const stats = pressure[key];
-      return stats && { value: whole(stats.sys.mean), dia: whole(stats.dia.mean) };
+      return stats && { value: rounded(stats.sys.mean), dia: rounded(stats.dia.mean) };
     }
     case 'hemo':
-      return hemo.fluid && { value: whole(hemo.fluid.mean) };
+      return hemo.fluid && { value: rounded(hemo.fluid.mean) };
     case 'peritoneal':
-      return peritoneal.fluidPerDay && { value: whole(peritoneal.fluidPerDay.mean) };
+      return peritoneal.fluidPerDay && { value: rounded(peritoneal.fluidPerDay.mean) };
     case 'wellness':
-      return wellness.score && { value: whole(wellness.score.mean * 10) / 10 };
+      return wellness.score && { value: rounded(wellness.score.mean, 1) };
   }
 }
 
