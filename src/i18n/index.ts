@@ -1,6 +1,6 @@
 export { NO_VALUE, type Format } from './format';
 export { LANGUAGE_NAMES } from './locale';
-export { dayText, durationText, whenText } from './phrases';
+export { dayText, durationText, fluidText, whenText } from './phrases';
 export { problemText } from './problems';
 export { readDate, readTime, typedDate, uses24Hours } from './typedDates';
 export type { Wording } from './wording';

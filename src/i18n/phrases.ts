@@ -1,4 +1,6 @@
+import { rounded } from '../core/numbers';
 import { dateAt, daysBetween, timeAt, type Instant, type LocalDate, type Moment } from '../core/time';
+import { NO_VALUE } from './format';
 import type { Wording } from './wording';
 
 const HALF_A_YEAR = 183;
@@ -24,4 +26,10 @@ export function durationText(totalMinutes: number, { t }: Wording): string {
   const minutes = totalMinutes % 60;
   if (hours === 0) return t('common.minutes', { minutes });
   return minutes === 0 ? t('common.hours', { hours }) : t('common.hoursAndMinutes', { hours, minutes });
+}
+
+/** "2,000 mL", or "150 mL retained" when negative. */
+export function fluidText(ml: number | null, { t }: Wording): string {
+  if (ml === null) return NO_VALUE;
+  return t(ml < 0 ? 'dialysis.retained' : 'dialysis.ml', { value: rounded(Math.abs(ml)) });
 }

@@ -1,7 +1,7 @@
 import type { Figures } from '../../core/reports';
-import type { Wording } from '../../i18n';
+import { fluidText, type Wording } from '../../i18n';
 import type { SectionKey } from './sections';
-import { fluidText, meanPressureText } from './words';
+import { meanPressureText } from './words';
 
 function pressureSentence({ pressure }: Figures, wording: Wording): string | null {
   const { t } = wording;

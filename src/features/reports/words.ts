@@ -32,11 +32,6 @@ export function meanPressureText({ sys, dia }: PressureStats, { format }: Wordin
   return format.pressure(sys.mean, dia.mean);
 }
 
-/** "2,000 mL", or "150 mL retained" when negative. */
-export function fluidText(ml: number, { t, format }: Wording): string {
-  return t(ml < 0 ? 'dialysis.retained' : 'dialysis.ml', { value: format.number(Math.abs(ml), 0) });
-}
-
 export function weightText(kg: number, { t }: Wording): string {
   return t('dialysis.kg', { value: kg });
 }

@@ -3,7 +3,7 @@ import { MIN_TREND_SCORES, WELLNESS_SCORES, type Report } from '../../../core/re
 import { monthOf } from '../../../core/time';
 import { loadReport } from '../../../db/reports';
 import { nextSession } from '../../../db/sessions';
-import { durationText, type Wording } from '../../../i18n';
+import { durationText, fluidText, type Wording } from '../../../i18n';
 import { datedText, periodText, type Answerer, type Finding } from './answer';
 
 const USUAL_PERIOD = { days: 30 };
@@ -35,9 +35,9 @@ const pressure: Measure = ({ pressure: { before, after } }, { t, format }) => {
   return lines.length > 0 ? [{ headline: t('answer.pressure'), lines }] : [];
 };
 
-const fluid: Measure = (report, { t, format }) => {
-  const amount = (ml: number): string =>
-    t(ml < 0 ? 'dialysis.retained' : 'dialysis.ml', { value: format.number(Math.abs(ml), 0) });
+const fluid: Measure = (report, wording) => {
+  const { t } = wording;
+  const amount = (ml: number): string => fluidText(ml, wording);
   return SESSION_TYPES.flatMap((type) => {
     const stats = report[type].fluid;
     if (!stats) return [];

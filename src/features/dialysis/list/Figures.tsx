@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { fluidOf, type Session } from '../../../core/dialysis/session';
 import { Column, Row, Text, corner, space, themed } from '../../../design';
-import { NO_VALUE, useWording } from '../../../i18n';
-import { fluidText } from '../sessionText';
+import { NO_VALUE, fluidText, useWording } from '../../../i18n';
 
 /** Blood pressure and fluid. It draws nothing when all three are blank, and `brief` leaves out each blank one. */
 export function Figures({ session, brief }: { session: Session; brief?: boolean }): ReactNode {

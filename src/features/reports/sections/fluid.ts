@@ -2,8 +2,8 @@ import type { SessionType } from '../../../core/dialysis/session';
 import { exchangeDays, type Entry, type ExchangeDay, type Report, type Stats } from '../../../core/reports';
 import type { DateRange } from '../../../core/time';
 import { datePlot, middayOf, type Graph, type Series } from '../../../design/charts';
-import type { Wording } from '../../../i18n';
-import { fluidText, numberText, rangeText } from '../words';
+import { fluidText, type Wording } from '../../../i18n';
+import { numberText, rangeText } from '../words';
 import {
   blankMeasure,
   dayStop,
