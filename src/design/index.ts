@@ -12,6 +12,7 @@ export { LinkRow } from './components/LinkRow';
 export { MonthStepper } from './components/MonthStepper';
 export { useNotices } from './components/Notices';
 export { Page } from './components/Page';
+export { ProgressBar } from './components/ProgressBar';
 export { Ring } from './components/Ring';
 export { ConfirmSheet, Sheet } from './components/Sheet';
 export { Stage } from './components/Stage';

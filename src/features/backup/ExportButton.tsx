@@ -1,10 +1,10 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { Button, useNotices } from '../../design';
+import { Button, ProgressBar, useNotices } from '../../design';
 import { useWording } from '../../i18n';
 import { useRuntime } from '../../runtime';
 import { exportBackup } from './actions';
-import { ProgressBar, drawn } from './ProgressBar';
+import { drawn } from './drawn';
 
 export function ExportButton({ kind }: { kind?: 'tinted' }): ReactNode {
   const { t } = useWording();

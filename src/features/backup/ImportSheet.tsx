@@ -1,9 +1,8 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
-import { Banner, Button, Sheet, Text } from '../../design';
+import { Banner, Button, ProgressBar, Sheet, Text } from '../../design';
 import { useWording } from '../../i18n';
 import { ImportChoice } from './ImportChoice';
-import { ProgressBar } from './ProgressBar';
 import type { ImportFlow } from './useImport';
 
 /** One sheet for every step, since iOS cannot open one while another closes. It stays open while work runs. */

@@ -5,7 +5,7 @@ import { useNotices } from '../../design';
 import { useWording } from '../../i18n';
 import { useRuntime } from '../../runtime';
 import { importBackup, openBackup, type ImportWay } from './actions';
-import { drawn } from './ProgressBar';
+import { drawn } from './drawn';
 import { refusalText, type RefusalText } from './refusalText';
 
 export interface Offer {

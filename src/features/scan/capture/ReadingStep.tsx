@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Card, Column, corner, Page, Row, Text, themed } from '../../../design';
+import { Button, Card, Page, ProgressBar } from '../../../design';
 import { useWording } from '../../../i18n';
 import { useRuntime } from '../../../runtime';
 import type { Photo } from '../../../services/scanner/scanner';
@@ -14,10 +13,8 @@ interface Props {
 }
 
 export function ReadingStep({ title, photo, progress, onCancel }: Props): ReactNode {
-  const { t, format } = useWording();
+  const { t } = useWording();
   const { Host } = useRuntime().services.scanner.recognizer;
-  const styles = useStyles();
-  const percent = Math.round(100 * progress);
   return (
     <Page
       title={title}
@@ -26,29 +23,9 @@ export function ReadingStep({ title, photo, progress, onCancel }: Props): ReactN
     >
       <Card>
         <PhotoFrame photo={photo} />
-        <Column
-          accessible
-          role="progressbar"
-          aria-label={t('scan.reading')}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-        >
-          <Row spread>
-            <Text weight="bold">{t('scan.reading')}</Text>
-            <Text color="muted">{format.percent(percent)}</Text>
-          </Row>
-          <View style={styles.track}>
-            <View style={[styles.done, { width: `${percent}%` }]} />
-          </View>
-        </Column>
+        <ProgressBar label={t('scan.reading')} share={progress} />
       </Card>
       {Host && <Host />}
     </Page>
   );
 }
-
-const useStyles = themed((colors) => ({
-  track: { borderRadius: corner.pill, backgroundColor: colors.mutedTint },
-  done: { height: 8, minWidth: 8, borderRadius: corner.pill, backgroundColor: colors.accent },
-}));

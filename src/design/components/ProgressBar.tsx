@@ -1,16 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Progress } from '../../core/backup/backup';
-import { Column, Row, Text, corner, themed } from '../../design';
 import { useWording } from '../../i18n';
-
-/** Shows each share, then gives the screen a turn to draw it. */
-export function drawn(show: (share: number) => void): Progress {
-  return (share) => {
-    show(share);
-    return new Promise((resolve) => setTimeout(resolve));
-  };
-}
+import { themed } from '../theme';
+import { corner } from '../tokens';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
 
 export function ProgressBar({ label, share }: { label: string; share: number }): ReactNode {
   const { format } = useWording();
