@@ -3,8 +3,8 @@ import { hasLapsed, type Session } from '../core/dialysis/session';
 import { MAX_REMINDERS } from '../core/reminders/plan';
 import type { Instant } from '../core/time';
 import type { Db } from './database';
-import { saveRows } from './saveRows';
 import { sessions } from './schema';
+import { saveSessions } from './sessions';
 
 /** Sessions that have begun and are not yet logged, oldest first. */
 export function startedSessions(db: Db, now: Instant): Promise<Session[]> {
@@ -30,9 +30,8 @@ export function sessionsToRemind(db: Db, now: Instant): Promise<Session[]> {
 /** Applies the 24-hour rule. True when any session changed. */
 export async function markLapsedSessions(db: Db, now: Instant): Promise<boolean> {
   const lapsed = (await startedSessions(db, now)).filter((session) => hasLapsed(session, now));
-  await saveRows(
+  await saveSessions(
     db,
-    sessions,
     lapsed.map((session): Session => ({ ...session, status: 'missed', notLogged: true })),
   );
   return lapsed.length > 0;

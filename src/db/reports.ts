@@ -1,5 +1,4 @@
-import { and, gte, lt } from 'drizzle-orm';
-import type { Session, SessionType } from '../core/dialysis/session';
+import type { SessionType } from '../core/dialysis/session';
 import type { Medication } from '../core/medications/medication';
 import { isRunning } from '../core/medications/schedule';
 import {
@@ -11,18 +10,10 @@ import {
   type Period,
   type Report,
 } from '../core/reports';
-import { instantsOf, monthOf, type DateRange, type LocalDate, type Moment, type Month } from '../core/time';
+import { monthOf, type LocalDate, type Moment, type Month } from '../core/time';
 import type { Db } from './database';
 import { currentMedications } from './medications';
-import { sessions } from './schema';
-
-function sessionsIn(db: Db, range: DateRange, zone: string): Promise<Session[]> {
-  const { start, end } = instantsOf(range, zone);
-  return db
-    .select()
-    .from(sessions)
-    .where(and(gte(sessions.scheduledStart, start), lt(sessions.scheduledStart, end)));
-}
+import { sessionsIn } from './sessionsList';
 
 export async function loadReport(
   db: Db,

@@ -1,6 +1,6 @@
 import { and, asc, desc, gte, lt, type SQL } from 'drizzle-orm';
 import type { Session } from '../core/dialysis/session';
-import { addDays, dateAt, instantAt, type LocalDate, type Moment } from '../core/time';
+import { addDays, dateAt, instantAt, type DateRange, type LocalDate, type Moment } from '../core/time';
 import type { Db } from './database';
 import { sessions } from './schema';
 
@@ -19,6 +19,14 @@ const upTo = (date: LocalDate, zone: string): SQL =>
   lt(sessions.scheduledStart, instantAt(addDays(date, 1), '00:00', zone));
 const beyond = (side: Side, date: LocalDate, zone: string): SQL =>
   side === 'past' ? upTo(addDays(date, -1), zone) : from(addDays(date, 1), zone);
+
+export function sessionsIn(db: Db, range: DateRange, zone: string): Promise<Session[]> {
+  return db
+    .select()
+    .from(sessions)
+    .where(and(from(range.from, zone), upTo(range.to, zone)))
+    .orderBy(sessions.scheduledStart);
+}
 
 /** The `count` sessions nearest to today, and the rest of the last one's day, so that no day's total is partial. */
 async function pageOf(db: Db, side: Side, count: number, { today, zone }: Moment): Promise<SessionPage> {
@@ -43,11 +51,7 @@ export async function sessionPages(
 ): Promise<SessionPages> {
   const { today, zone } = moment;
   return {
-    today: await db
-      .select()
-      .from(sessions)
-      .where(and(from(today, zone), upTo(today, zone)))
-      .orderBy(sessions.scheduledStart),
+    today: await sessionsIn(db, { from: today, to: today }, zone),
     upcoming: await pageOf(db, 'upcoming', counts.upcoming, moment),
     past: await pageOf(db, 'past', counts.past, moment),
   };

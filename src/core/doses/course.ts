@@ -62,6 +62,10 @@ export function needsRefill(medication: Medication, today: LocalDate): boolean {
   return isLowStock(medication) && today <= (medication.endDate ?? today);
 }
 
+export function toRefill(courses: readonly Course[], today: LocalDate): Medication[] {
+  return courses.map(({ medication }) => medication).filter((medication) => needsRefill(medication, today));
+}
+
 /** When the last dose was taken, if taking this one at `at` would be within half the usual gap of it. */
 export function crowdedBy({ medication, doses }: Course, dose: DoseTime, at: Instant): Instant | null {
   const last = Math.max(...doses.map((other) => other.takenAt ?? -Infinity));

@@ -1,9 +1,9 @@
-import { needsRefill } from '../../core/doses/course';
+import { toRefill } from '../../core/doses/course';
 import type { Medication } from '../../core/medications/medication';
 import { useCourses, useMoment } from '../../runtime';
 
 export function useLowStock(): Medication[] {
   const { today } = useMoment();
   const { data: courses = [] } = useCourses();
-  return courses.map(({ medication }) => medication).filter((medication) => needsRefill(medication, today));
+  return toRefill(courses, today);
 }

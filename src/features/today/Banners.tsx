@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { needsRefill, type Course } from '../../core/doses/course';
+import { toRefill, type Course } from '../../core/doses/course';
 import { Banner, Button } from '../../design';
 import { useWording } from '../../i18n';
 import { useMoment, useReminderStatus, useRuntime } from '../../runtime';
@@ -37,9 +37,7 @@ export function ReminderBanner(): ReactNode {
 export function StockBanners({ courses }: { courses: Course[] }): ReactNode {
   const { t, format } = useWording();
   const { today } = useMoment();
-  const low = courses
-    .map(({ medication }) => medication)
-    .filter((medication) => needsRefill(medication, today));
+  const low = toRefill(courses, today);
   if (low.length <= MOST_STOCK_BANNERS)
     return low.map((medication) => <LowStockBanner key={medication.id} medication={medication} />);
   return (

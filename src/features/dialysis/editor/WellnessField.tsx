@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
+import { WELLNESS_SCORES } from '../../../core/reports/wellness';
 import { Labelled, Row, TARGET, Tap, Text, corner, themed } from '../../../design';
 import { widestWordOf } from '../../../design/charts';
 import { useWording } from '../../../i18n';
 import type { SessionForm } from './values';
-
-const SCORES = [1, 2, 3, 4, 5] as const;
 
 /** A second tap on the chosen score clears it, since every measurement is optional. */
 export function WellnessField({ form: { control } }: { form: SessionForm }): ReactNode {
@@ -21,7 +20,7 @@ export function WellnessField({ form: { control } }: { form: SessionForm }): Rea
   return (
     <Labelled label={label} error={error?.message}>
       <Row wrap gap="xs" align="stretch" role="radiogroup" aria-label={label}>
-        {SCORES.map((score) => {
+        {WELLNESS_SCORES.map((score) => {
           const selected = score === value;
           const word = t(`dialysis.wellness.${score}`);
           return (
