@@ -1,7 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { USUAL_DURATION_MIN } from '../../../core/dialysis/plan';
 import { SESSION_TYPES, type SessionType } from '../../../core/dialysis/session';
 import { sortBy } from '../../../core/lists';
@@ -17,6 +17,7 @@ import {
   FormToggle,
   Row,
   createReader,
+  useRoom,
 } from '../../../design';
 import { durationText, useWording } from '../../../i18n';
 import { useMoment } from '../../../runtime';
@@ -57,6 +58,8 @@ export function PlanCard({ form, isNew }: { form: SessionForm; isNew: boolean })
   const { control } = form;
   const minutes = createReader(wording).whole('durationMin', useWatch({ control, name: 'durationMin' }));
   const current = useWatch({ control, name: 'type' });
+  // Wider than half a small phone, which would cut off "10:00 PM" beside the picker's button.
+  const timeRoom = useRoom(150);
 
   function suggestFor(type: SessionType): void {
     if (!isNew || type === current) return;
@@ -77,7 +80,7 @@ export function PlanCard({ form, isNew }: { form: SessionForm; isNew: boolean })
       />
       <FormDate control={control} name="date" label={t('dialysis.field.date')} today={today} />
       <Row wrap align="start">
-        <View style={styles.time}>
+        <View style={timeRoom}>
           <FormTime control={control} name="time" label={t('dialysis.field.time')} />
         </View>
         <FormNumber
@@ -97,6 +100,3 @@ export function PlanCard({ form, isNew }: { form: SessionForm; isNew: boolean })
     </Card>
   );
 }
-
-// Wider than half a small phone, which would cut off "10:00 PM" beside the picker's button.
-const styles = StyleSheet.create({ time: { flexGrow: 1, flexShrink: 1, flexBasis: 150 } });
