@@ -1,7 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = function metroConfig(projectRoot) {
+module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
+  // Metro's cache is machine-wide and keyed on relative paths, but a 'use dom' transform embeds an absolute path.
+  config.cacheVersion = projectRoot;
   config.watchFolders = [__dirname];
   config.resolver.sourceExts.push('sql');
   config.resolver.assetExts.push('gz', 'jsonc', 'wasm');
