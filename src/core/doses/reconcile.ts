@@ -37,7 +37,7 @@ export function hasLapsed(dose: Dose, now: Instant): boolean {
 }
 
 /** A change of zone takes neither a dose's four hours nor a reminder that was still to come. */
-function moved(dose: Dose, scheduledAt: Instant, remindersOn: boolean, now: Instant): Dose {
+function rescheduleDose(dose: Dose, scheduledAt: Instant, remindersOn: boolean, now: Instant): Dose {
   if (scheduledAt === dose.scheduledAt) return dose;
   const isPast = scheduledAt <= now;
   const next = { ...dose, scheduledAt, graceFrom: isPast ? Math.min(dueFrom(dose), now) : dose.graceFrom };
@@ -46,11 +46,11 @@ function moved(dose: Dose, scheduledAt: Instant, remindersOn: boolean, now: Inst
 }
 
 /** A pending dose follows the medication's amount and the phone's zone. */
-function followed(dose: Dose, medication: Medication, { now, zone }: Moment): Dose {
+function syncPendingDose(dose: Dose, medication: Medication, { now, zone }: Moment): Dose {
   if (dose.status !== 'pending') return dose;
   const scheduledAt = dose.slot === null ? dose.scheduledAt : instantAt(dose.localDate, dose.slot, zone);
   return {
-    ...moved(dose, scheduledAt, medication.remindersOn, now),
+    ...rescheduleDose(dose, scheduledAt, medication.remindersOn, now),
     localDate: dateOf(dose, zone),
     amount: medication.doseAmount,
     doseUnit: medication.doseUnit,
@@ -58,7 +58,7 @@ function followed(dose: Dose, medication: Medication, { now, zone }: Moment): Do
 }
 
 /** The 4-hour rule. It also lets go of a dose when a wrong clock is put back. */
-function aged(dose: Dose, now: Instant): Dose {
+function applyMissedRule(dose: Dose, now: Instant): Dose {
   if (isLogged(dose)) return dose;
   const missed = hasLapsed(dose, now);
   return { ...dose, status: missed ? 'missed' : 'pending', notLogged: missed };
@@ -68,13 +68,27 @@ function aged(dose: Dose, now: Instant): Dose {
  * Of one day's open times, those that doses of an earlier schedule stand for. One that is taken, or was logged
  * before the edit, stands for the first; any other only for a time that had passed by the edit.
  */
-function coveredTimes(open: DoseTime[], strays: Dose[], editedAt: Instant): DoseTime[] {
-  const answered = strays.filter(
+function findCoveredTimes(open: DoseTime[], offScheduleDoses: Dose[], editedAt: Instant): DoseTime[] {
+  const answered = offScheduleDoses.filter(
     (dose) => dose.status === 'taken' || (isLogged(dose) && (dose.updatedAt ?? 0) <= editedAt),
   );
   return open
-    .slice(0, strays.length)
+    .slice(0, offScheduleDoses.length)
     .filter((time, index) => index < answered.length || time.scheduledAt < editedAt);
+}
+
+/**
+ * Whether an unlogged dose dated outside the generated range stays stored. A clock rollback makes past doses
+ * pending again, and those that lapsed before `scheduledSince` cannot be regenerated from the current schedule.
+ */
+function shouldKeepOutsideRange(dose: Dose, medication: Medication, { now, today }: Moment): boolean {
+  const { scheduledSince } = medication;
+  if (!hasLapsed(dose, scheduledSince))
+    return dose.localDate < today && isRunning(medication, dose.localDate);
+
+  const wasGeneratedDuringRollback = dose.graceFrom !== null && dose.updatedAt === null;
+  const isClockRestored = now >= scheduledSince;
+  return !(wasGeneratedDuringRollback && isClockRestored);
 }
 
 const DERIVED = ['scheduledAt', 'localDate', 'status', 'amount', 'doseUnit'] as const;
@@ -87,34 +101,41 @@ export function reconcileDoses(medication: Medication, doses: readonly Dose[], m
   const { now, zone, today } = moment;
   const { scheduledSince } = medication;
   const from = firstOpenDate(medication, moment);
-  const times = [...doseTimes(medication, { from, to: addDays(today, STORED_DAYS - 1) }, zone)];
-  const wanted = new Map(times.map((time) => [slotKey(time), time]));
+  const to = addDays(today, STORED_DAYS - 1);
+  const times = [...doseTimes(medication, { from, to }, zone)];
+  const expectedTimes = new Map(times.map((time) => [slotKey(time), time]));
   const stored = new Map(doses.map((dose) => [slotKey(dose), dose]));
-  const current = (dose: Dose): Dose => aged(followed(dose, medication, moment), now);
+  const refreshDose = (dose: Dose): Dose => applyMissedRule(syncPendingDose(dose, medication, moment), now);
+  const isOrBecomesPending = (dose: Dose): boolean =>
+    dose.status === 'pending' || refreshDose(dose).status === 'pending';
 
   function isOpen(time: DoseTime): boolean {
     const dose = stored.get(slotKey(time));
-    return !dose || current(dose).status === 'pending';
+    return !dose || refreshDose(dose).status === 'pending';
   }
 
-  const strays = doses.filter((dose) => dose.status !== 'pending' && !wanted.has(slotKey(dose)));
-  for (const [date, ofDate] of groupBy(strays, (dose) => dateOf(dose, zone))) {
+  const offScheduleDoses = doses.filter(
+    (dose) => !expectedTimes.has(slotKey(dose)) && !isOrBecomesPending(dose),
+  );
+  for (const [date, ofDate] of groupBy(offScheduleDoses, (dose) => dateOf(dose, zone))) {
     const open = times.filter((time) => time.localDate === date && isOpen(time));
-    for (const time of coveredTimes(open, ofDate, scheduledSince)) wanted.delete(slotKey(time));
+    for (const time of findCoveredTimes(open, ofDate, scheduledSince)) expectedTimes.delete(slotKey(time));
   }
 
   const changes: DoseChanges = { save: [], remove: [] };
   for (const dose of doses) {
-    const next = current(dose);
-    const stillDue =
-      next.localDate < from ? isRunning(medication, next.localDate) : wanted.has(slotKey(next));
-    if (!stillDue && (dose.status === 'pending' || next.status === 'pending')) changes.remove.push(dose);
+    const next = refreshDose(dose);
+    const isInRange = next.localDate >= from && next.localDate <= to;
+    const shouldKeep = isInRange
+      ? expectedTimes.has(slotKey(next))
+      : shouldKeepOutsideRange(next, medication, moment);
+    if (!shouldKeep && isOrBecomesPending(dose)) changes.remove.push(dose);
     else if (DERIVED.some((field) => next[field] !== dose[field])) changes.save.push(next);
   }
-  for (const [key, time] of wanted) {
+  for (const [key, time] of expectedTimes) {
     if (stored.has(key)) continue;
     const graceFrom = time.scheduledAt < scheduledSince ? Math.min(scheduledSince, now) : null;
-    changes.save.push(aged({ ...newDose(medication, time), graceFrom }, now));
+    changes.save.push(applyMissedRule({ ...newDose(medication, time), graceFrom }, now));
   }
   return changes;
 }
