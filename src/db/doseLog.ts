@@ -65,11 +65,8 @@ export async function snoozeDoses(db: Db, ids: readonly string[], { now }: Momen
 }
 
 export async function dismissDose(db: Db, id: string): Promise<void> {
-  const doses = await dosesById(db, [id]);
-  await saveDoses(
-    db,
-    doses.map((dose) => ({ ...dose, dismissed: true })),
-  );
+  const [dose] = await dosesById(db, [id]);
+  if (dose && !isLogged(dose)) await saveDoses(db, [{ ...dose, dismissed: true }]);
 }
 
 /** Marks the doses of a day that went unlogged as taken at their own times. */
