@@ -71,9 +71,22 @@ function doseReminders(courses: readonly Course[], moment: Moment): PlannedRemin
   }));
 }
 
-function sessionReminder(session: Session, now: Instant): PlannedReminder {
-  const early = session.scheduledStart - session.reminderLeadMin * MINUTE;
-  const fireAt = early > now ? early : session.scheduledStart;
+function getLeadInstant({ scheduledStart, reminderLeadMin }: Session): Instant {
+  return scheduledStart - reminderLeadMin * MINUTE;
+}
+
+function needsReminder(session: Session, recorded: readonly Reminder[], now: Instant): boolean {
+  if (session.status !== 'planned' || !session.reminderOn || session.scheduledStart <= now) return false;
+  const leadInstant = getLeadInstant(session);
+  const wasDelivered =
+    leadInstant <= now &&
+    recorded.some(({ targetId, fireAt }) => targetId === session.id && fireAt === leadInstant);
+  return !wasDelivered;
+}
+
+function planSessionReminder(session: Session, now: Instant): PlannedReminder {
+  const leadInstant = getLeadInstant(session);
+  const fireAt = leadInstant > now ? leadInstant : session.scheduledStart;
   return {
     targetType: 'session',
     targetId: session.id,
@@ -86,17 +99,16 @@ function sessionReminder(session: Session, now: Instant): PlannedReminder {
   };
 }
 
-/** The soonest reminders, in order. */
+/** The soonest reminders, in order. `recorded` holds the reminders that were scheduled earlier. */
 export function planReminders(
   courses: readonly Course[],
   sessions: readonly Session[],
+  recorded: readonly Reminder[],
   moment: Moment,
 ): PlannedReminder[] {
   const sessionReminders = sessions
-    .filter(
-      (session) => session.status === 'planned' && session.reminderOn && session.scheduledStart > moment.now,
-    )
-    .map((session) => sessionReminder(session, moment.now));
+    .filter((session) => needsReminder(session, recorded, moment.now))
+    .map((session) => planSessionReminder(session, moment.now));
   const all = sortBy([...doseReminders(courses, moment), ...sessionReminders], ({ fireAt }) => fireAt);
   if (all.length <= MAX_REMINDERS) return all;
   return all
@@ -115,9 +127,6 @@ export function stillWaiting(
     doseIds.includes(dose.id) && !isLogged(dose) && !dose.dismissed && callTime(dose) < fireAt + MINUTE;
   return (
     courses.some(({ doses }) => doses.some(waits)) ||
-    sessions.some(
-      (session) =>
-        session.id === targetId && session.scheduledStart - session.reminderLeadMin * MINUTE <= fireAt,
-    )
+    sessions.some((session) => session.id === targetId && getLeadInstant(session) <= fireAt)
   );
 }

@@ -42,7 +42,7 @@ export async function syncReminders(
     sessions: [...(await startedSessions(db, moment.now)), ...(await sessionsToRemind(db, moment.now))],
     recorded: await recordedReminders(db),
   }));
-  const plan = permission === 'granted' ? planReminders(courses, sessions, moment) : [];
+  const plan = permission === 'granted' ? planReminders(courses, sessions, recorded, moment) : [];
 
   const planned = new Set(plan.map(notificationIdOf));
   const gone = recorded.filter((reminder) =>

@@ -83,6 +83,22 @@ describe('reminders', () => {
     expect(JSON.stringify(patient.reminders.pending())).not.toMatch(/dialysis/i);
   });
 
+  test('are not repeated when the app opens between the reminder and the start', async () => {
+    const patient = await startPatient({ at: '2027-01-04 06:00' });
+    await patient.add();
+    await patient.openAt('2027-01-04 06:45');
+    await patient.openAt('2027-01-04 07:00');
+    expect(patient.pendingTimes()).toEqual([]);
+  });
+
+  test('are scheduled again when a session is rescheduled after its reminder', async () => {
+    const patient = await startPatient({ at: '2027-01-04 06:00' });
+    await patient.add();
+    await patient.openAt('2027-01-04 07:00');
+    await patient.edit('2027-01-04', { time: '07:45' });
+    expect(patient.pendingTimes()).toEqual(['2027-01-04 07:45']);
+  });
+
   test('follow an edit, a cancellation and a delete, and outlast a change of mode', async () => {
     const patient = await startPatient();
     await patient.add(ONE_WEEK);
