@@ -33,6 +33,7 @@ export function session(fields: Partial<Session> & Pick<Session, 'id' | 'schedul
   return {
     ...NO_MEASUREMENTS,
     type: 'hemo',
+    timeZone: 'Asia/Ho_Chi_Minh',
     durationMin: 240,
     status: 'planned',
     notLogged: false,

@@ -12,10 +12,11 @@ interface Input {
   sessions: CaseSession[];
 }
 
-function sessionOf(given: CaseSession, index: number): Session {
+function createSession(given: CaseSession, index: number, timeZone: string): Session {
   return {
     ...NO_MEASUREMENTS,
     id: String(index),
+    timeZone,
     notLogged: false,
     reminderOn: false,
     reminderLeadMin: 0,
@@ -37,7 +38,8 @@ function pressureOf(stats: PressureStats | null): object {
 }
 
 export function answer({ zone, now, period, sessions }: Input): object {
-  const report = buildReport(sessions.map(sessionOf), period, momentAt(Date.parse(now), zone));
+  const records = sessions.map((session, index) => createSession(session, index, zone));
+  const report = buildReport(records, period, momentAt(Date.parse(now), zone));
   const { completion, pressure, hemo, peritoneal, wellness } = report;
   return {
     completed: completion.completed,

@@ -34,6 +34,7 @@ export default {
         session({
           id: crypto.randomUUID(),
           scheduledStart: instantAt(addDays(today, -days), '07:30', zone),
+          timeZone: zone,
           ...fields,
         }),
       ),

@@ -58,7 +58,13 @@ export function hemoHistory({ now, zone, today }: Moment, days: number): Session
     .filter((date) => [1, 3, 5].includes(weekdayOf(date)))
     .map((date) => instantAt(date, '07:30', zone))
     .map((start) =>
-      session({ id: crypto.randomUUID(), seriesId, scheduledStart: start, updatedAt: Math.min(start, now) }),
+      session({
+        id: crypto.randomUUID(),
+        seriesId,
+        scheduledStart: start,
+        timeZone: zone,
+        updatedAt: Math.min(start, now),
+      }),
     );
   const ended = planned.filter((one) => sessionEnd(one) <= now).length;
 
@@ -110,6 +116,7 @@ export function exchangeHistory({ now, zone, today }: Moment, days: number): Ses
         seriesId,
         type: 'peritoneal',
         scheduledStart: start,
+        timeZone: zone,
         durationMin: 30,
         reminderLeadMin: 15,
         updatedAt: Math.min(start, now),

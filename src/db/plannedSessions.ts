@@ -1,5 +1,6 @@
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, ne } from 'drizzle-orm';
 import { hasLapsed, type Session } from '../core/dialysis/session';
+import { moveSessionToTimeZone } from '../core/dialysis/timeZone';
 import { MAX_REMINDERS } from '../core/reminders/plan';
 import type { Instant } from '../core/time';
 import type { Db } from './database';
@@ -25,6 +26,19 @@ export function sessionsToRemind(db: Db, now: Instant): Promise<Session[]> {
     )
     .orderBy(sessions.scheduledStart)
     .limit(2 * MAX_REMINDERS);
+}
+
+/** Moves the sessions planned in another time zone to `timeZone`. Returns true when any row changed. */
+export async function syncSessionTimeZones(db: Db, timeZone: string): Promise<boolean> {
+  const staleSessions = await db
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.status, 'planned'), ne(sessions.timeZone, timeZone)));
+  await saveSessions(
+    db,
+    staleSessions.map((session) => moveSessionToTimeZone(session, timeZone)),
+  );
+  return staleSessions.length > 0;
 }
 
 /** Applies the 24-hour rule. True when any session changed. */

@@ -76,6 +76,7 @@ export const sessions = sqliteTable(
     id: text().primaryKey(),
     type: text({ enum: SESSION_TYPES }).notNull(),
     scheduledStart: integer().notNull(),
+    timeZone: text().notNull(),
     durationMin: integer().notNull(),
     status: text({ enum: SESSION_STATUSES }).notNull(),
     notLogged: integer(BOOLEAN).notNull(),

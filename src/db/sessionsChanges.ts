@@ -1,7 +1,7 @@
 import { inArray } from 'drizzle-orm';
 import { editedSession, newSessions, type SessionDraft } from '../core/dialysis/draft';
 import { loggedInto } from '../core/dialysis/logInto';
-import { isFarOff, plannedSession, withoutDoubles, type SessionPlan } from '../core/dialysis/plan';
+import { createPlannedSession, isFarOff, withoutDoubles, type SessionPlan } from '../core/dialysis/plan';
 import { doubtsAbout, pressuresToReport, type Doubt, type Pressure } from '../core/dialysis/readings';
 import { followEdit, type Scope } from '../core/dialysis/series';
 import type { Session, SessionSource, SessionStatus } from '../core/dialysis/session';
@@ -27,10 +27,11 @@ async function thatFit(db: Db, rows: readonly Session[]): Promise<Session[]> {
 export async function addPlannedSessions(
   db: Db,
   plans: readonly SessionPlan[],
-  { source, newId, now }: { source: SessionSource; newId(): string; now: Instant },
+  { source, newId }: { source: SessionSource; newId(): string },
+  moment: Moment,
 ): Promise<number> {
   const seriesId = plans.length > 1 ? newId() : null;
-  const planned = plans.map((plan) => plannedSession(plan, { id: newId(), seriesId, source }, now));
+  const planned = plans.map((plan) => createPlannedSession(plan, { id: newId(), seriesId, source }, moment));
   const fresh = await thatFit(db, planned);
   await saveSessions(db, fresh);
   return fresh.length;

@@ -2,11 +2,12 @@ import type { Moment } from '../core/time';
 import type { Db } from '../db/database';
 import { updateDoses } from '../db/doseUpkeep';
 import { currentMedications } from '../db/medications';
-import { markLapsedSessions } from '../db/plannedSessions';
+import { markLapsedSessions, syncSessionTimeZones } from '../db/plannedSessions';
 
-/** Brings the records up to the moment: new doses, missed doses, missed sessions. True when any changed. */
+/** Updates doses and sessions for the time and time zone of `moment`. Returns true when any row changed. */
 export async function catchUp(db: Db, moment: Moment): Promise<boolean> {
   const dosesChanged = await updateDoses(db, await currentMedications(db), moment);
-  const sessionsChanged = await markLapsedSessions(db, moment.now);
-  return dosesChanged || sessionsChanged;
+  const sessionsMoved = await syncSessionTimeZones(db, moment.zone);
+  const sessionsLapsed = await markLapsedSessions(db, moment.now);
+  return dosesChanged || sessionsMoved || sessionsLapsed;
 }

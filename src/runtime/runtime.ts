@@ -35,6 +35,10 @@ export interface Runtime extends Omit<Preferences, 'change'> {
   respond(response: ReminderResponse): Promise<void>;
 }
 
+function hasDateOrZoneChanged(previous: Moment, next: Moment): boolean {
+  return next.today !== previous.today || next.zone !== previous.zone;
+}
+
 export function createRuntime(services: Services, database: Database, preferences: Preferences): Runtime {
   const { clock } = services;
   const current = (): Moment => momentAt(clock.now(), clock.zone());
@@ -56,7 +60,7 @@ export function createRuntime(services: Services, database: Database, preference
 
   async function write<Result>(work: Work<Result>): Promise<Result> {
     // A reminder's button can wake an app that has slept for weeks.
-    if (current().today !== moment.get().today) await keepTime().then(requery);
+    if (hasDateOrZoneChanged(moment.get(), current())) await keepTime().then(requery);
     const result = await database.transact((db) => work(db, current()));
     await requery();
     void reminders.rebuild();
@@ -69,7 +73,7 @@ export function createRuntime(services: Services, database: Database, preference
     const next = current();
     const changed = await database.transact((db) => catchUp(db, next));
     moment.set(next);
-    return changed || next.today !== last.today || next.zone !== last.zone;
+    return changed || hasDateOrZoneChanged(last, next);
   }
 
   async function publish(): Promise<void> {

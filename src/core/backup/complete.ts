@@ -4,7 +4,7 @@ import { languageOf, type Language } from '../languages';
 import type { Medication } from '../medications/medication';
 import type { DoseTime } from '../medications/schedule';
 import { defaultSettings } from '../settings';
-import type { Instant, Moment } from '../time';
+import { isSupportedTimeZone, type Instant, type Moment } from '../time';
 import type { Profile } from './backup';
 import type { FileDose, FileMedication, FileProfile, FileSession } from './fields';
 import { anchorOf, dosePlacer } from './placeDoses';
@@ -77,9 +77,12 @@ export function completeDoses(
   return [...logged, ...open.values()];
 }
 
-export function completeSession(session: FileSession, exportedAt: Instant): Session {
+export function completeSession(session: FileSession, exportedAt: Instant, deviceTimeZone: string): Session {
   const notLogged = session.status === 'missed' && (session.notLogged ?? true);
   const answered = session.status !== 'planned' && !notLogged;
   const answeredAt = answered ? Math.min(sessionEnd(session), exportedAt) : 0;
-  return { ...session, notLogged, updatedAt: session.updatedAt ?? answeredAt };
+  // Another device can write a time zone name that this device does not support.
+  const timeZone =
+    session.timeZone && isSupportedTimeZone(session.timeZone) ? session.timeZone : deviceTimeZone;
+  return { ...session, timeZone, notLogged, updatedAt: session.updatedAt ?? answeredAt };
 }

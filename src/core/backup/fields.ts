@@ -116,6 +116,7 @@ export const fileSession = z.preprocess(
     .extend({
       id,
       scheduledStart: instant,
+      timeZone: z.string().nullish(),
       status: z.enum(SESSION_STATUSES),
       source: z.enum(SESSION_SOURCES),
       seriesId: id.nullable(),

@@ -133,6 +133,6 @@ export async function readBackup(
     doseEvents: medications.flatMap((one) =>
       completeDoses(one, dosesOf.get(one.id) ?? [], exportedAt, moment.zone),
     ),
-    sessions: sessions.map((session) => completeSession(session, exportedAt)),
+    sessions: sessions.map((session) => completeSession(session, exportedAt, moment.zone)),
   };
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { dateAt, instantAt, timeAt, type Instant, type Moment } from '../time';
 import { problem } from '../validation';
-import { plannedSession } from './plan';
+import { createPlannedSession } from './plan';
 import { checkRepeat, repeatStarts, timingFields, type Timing } from './repeat';
 import { checkPressures, sessionFields } from './schema';
 import { SESSION_STATUSES, type Session } from './session';
@@ -41,7 +41,8 @@ export function draftSchema(saved: Session | null, { now, zone }: Moment): z.Zod
 
 export function editedSession(saved: Session, draft: SessionDraft, { now, zone }: Moment): Session {
   const { date, time, repeat, chosenStatus, ...fields } = draft;
-  return changed(saved, { ...fields, scheduledStart: startOf(draft, saved, zone) }, chosenStatus, now);
+  const scheduledStart = startOf(draft, saved, zone);
+  return changed(saved, { ...fields, scheduledStart, timeZone: zone }, chosenStatus, now);
 }
 
 /**
@@ -58,7 +59,7 @@ export function newSessions(
   const { now, zone } = moment;
   const seriesId = draft.repeat && (extendedSeries ?? newId());
   const blank = (scheduledStart: Instant, ownId: string): Session =>
-    plannedSession({ ...draft, scheduledStart }, { id: ownId, seriesId, source: 'manual' }, now);
+    createPlannedSession({ ...draft, scheduledStart }, { id: ownId, seriesId, source: 'manual' }, moment);
 
   const starts = repeatStarts(draft, zone);
   const recorded = hasReadings(draft) || (draft.chosenStatus ?? 'planned') !== 'planned';

@@ -1,5 +1,5 @@
 import { byId, groupBy } from '../lists';
-import { DAY, type Instant } from '../time';
+import { DAY, type Instant, type Moment } from '../time';
 import { NO_MEASUREMENTS, sessionEnd, type Session, type SessionType } from './session';
 
 export const USUAL_DURATION_MIN: Record<SessionType, number> = { hemo: 240, peritoneal: 30 };
@@ -9,16 +9,17 @@ export type Slot = Pick<Session, 'type' | 'scheduledStart' | 'durationMin'>;
 
 export type SessionPlan = Slot & Pick<Session, 'reminderOn' | 'reminderLeadMin'>;
 
-export function plannedSession(
+export function createPlannedSession(
   { type, scheduledStart, durationMin, reminderOn, reminderLeadMin }: SessionPlan,
   identity: Pick<Session, 'id' | 'seriesId' | 'source'>,
-  now: Instant,
+  { now, zone }: Moment,
 ): Session {
   return {
     ...identity,
     ...NO_MEASUREMENTS,
     type,
     scheduledStart,
+    timeZone: zone,
     durationMin,
     reminderOn,
     reminderLeadMin,

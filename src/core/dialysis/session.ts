@@ -29,6 +29,8 @@ export interface Session extends Measurements {
   id: string;
   type: SessionType;
   scheduledStart: Instant;
+  /** The IANA time zone in which `scheduledStart` has its intended local time. */
+  timeZone: string;
   durationMin: number;
   status: SessionStatus;
   /** Missed by the 24-hour rule, and not by the person's own word. */

@@ -20,6 +20,10 @@ export interface Moment {
   today: LocalDate;
 }
 
+export function isSupportedTimeZone(timeZone: string): boolean {
+  return IANAZone.create(timeZone).isValid;
+}
+
 // Asking Intl for an offset is slow, and an offset holds for months.
 const dayOffsets = new Map<string, number>();
 

@@ -79,6 +79,7 @@ CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,
 	`scheduledStart` integer NOT NULL,
+	`timeZone` text NOT NULL,
 	`durationMin` integer NOT NULL,
 	`status` text NOT NULL,
 	`notLogged` integer NOT NULL,

@@ -67,6 +67,7 @@ export async function backupPhone(options = {}) {
           session({
             id,
             scheduledStart: instantAt(at.slice(0, 10), at.slice(11), zone),
+            timeZone: zone,
             updatedAt: now,
             ...fields,
           }),

@@ -93,7 +93,10 @@ export const actions = ({ undo = true } = {}) =>
       { weight: 4, arbitrary: act('wait', { hours: whole(1, 60) }) },
       { weight: 2, arbitrary: act('edit', { fields: fc.oneof(schedule, details) }) },
       add,
-      act('session', { fields: sessionValues, days: whole(-3, 3) }),
+      act('session', {
+        fields: fc.oneof(sessionValues, fc.constant({ status: 'planned' })),
+        days: whole(-3, 3),
+      }),
       act('fly', { zone: oneOf(['Europe/Paris', 'America/New_York', 'Pacific/Auckland']) }),
       act('refill', { quantity }),
       ...['snooze', 'dismiss', 'remove', 'deleteSession'].map((kind) => act(kind)),
@@ -118,6 +121,7 @@ async function perform(phone, { kind, which, ...values }) {
     const one = session({
       id,
       scheduledStart: clock.now() + values.days * DAY,
+      timeZone: clock.zone(),
       updatedAt: clock.now(),
       ...values.fields,
     });

@@ -62,8 +62,8 @@ describe('a repeat', () => {
       ...monday,
       scheduledStart: monday.scheduledStart + days * DAY,
     }));
-    const made = await patient.write((db, { now }) =>
-      addPlannedSessions(db, plans, { source: 'scan', newId: randomUUID, now }),
+    const made = await patient.write((db, moment) =>
+      addPlannedSessions(db, plans, { source: 'scan', newId: randomUUID }, moment),
     );
     expect(made).toBe(1);
     expect(await patient.find('2027-01-05')).toMatchObject({ source: 'scan' });

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { startOf } from '../../../core/dialysis/draft';
-import { USUAL_DURATION_MIN, plannedSession } from '../../../core/dialysis/plan';
+import { USUAL_DURATION_MIN, createPlannedSession } from '../../../core/dialysis/plan';
 import type { Session } from '../../../core/dialysis/session';
 import { changed } from '../../../core/dialysis/status';
 import { createReader } from '../../../design';
@@ -15,7 +15,8 @@ export function useValues({ control }: SessionForm): SessionValues {
 /** The session as a save would leave it, unchecked. Null while its start cannot be read. */
 export function useTypedSession(form: SessionForm, saved: Session | null): Session | null {
   const wording = useWording();
-  const { now, zone } = useMoment();
+  const moment = useMoment();
+  const { now, zone } = moment;
   const values = useValues(form);
   const read = createReader(wording);
   const [date, time] = [read.date('date', values.date), read.time('time', values.time)];
@@ -27,6 +28,7 @@ export function useTypedSession(form: SessionForm, saved: Session | null): Sessi
     durationMin: read.whole('durationMin', values.durationMin) ?? USUAL_DURATION_MIN[values.type],
   };
   const before =
-    saved ?? plannedSession({ ...values, ...slot }, { id: '', seriesId: null, source: 'manual' }, now);
+    saved ??
+    createPlannedSession({ ...values, ...slot }, { id: '', seriesId: null, source: 'manual' }, moment);
   return changed(before, { ...slot, ...readMeasurements(values, read, wording) }, values.chosenStatus, now);
 }

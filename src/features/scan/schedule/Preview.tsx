@@ -23,6 +23,7 @@ import {
   Text,
   typedResolver,
   useNotices,
+  useRefusal,
 } from '../../../design';
 import { useWording } from '../../../i18n';
 import { goBack, useMoment, useRecords, useRuntime, useSettings, useWrite } from '../../../runtime';
@@ -53,8 +54,8 @@ function useAddSessions(): (chosen: Choice[]) => Promise<boolean> {
     }
     const plans = chosen.map(({ slot }) => ({ ...slot, reminderOn: true, reminderLeadMin: sessionLeadMin }));
     let count = 0;
-    const done = await write(async (db, { now }) => {
-      count = await addPlannedSessions(db, plans, { source: 'scan', newId, now });
+    const done = await write(async (db, moment) => {
+      count = await addPlannedSessions(db, plans, { source: 'scan', newId }, moment);
     });
     if (done) notices.confirm(t('scan.schedule.added', { count }));
     return done;
@@ -65,7 +66,7 @@ export function Preview({ photo, reading, questions, onRescan }: Props): ReactNo
   const wording = useWording();
   const { t, format } = wording;
   const moment = useMoment();
-  const notices = useNotices();
+  const showValidationErrors = useRefusal();
   const addSessions = useAddSessions();
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
   const [saved, setSaved] = useState(false);
@@ -94,10 +95,7 @@ export function Preview({ photo, reading, questions, onRescan }: Props): ReactNo
       footer={
         <Button
           label={chosen.length > 0 ? t('scan.schedule.add', { count: chosen.length }) : t('common.continue')}
-          onPress={form.handleSubmit(
-            async () => setSaved(await addSessions(chosen)),
-            () => notices.fail(t('common.checkFields')),
-          )}
+          onPress={form.handleSubmit(async () => setSaved(await addSessions(chosen)), showValidationErrors)}
         />
       }
     >
