@@ -3,6 +3,7 @@ import { doseTimes, isDaily } from '../medications/schedule';
 import { HOUR, addDays, type Instant, type Moment } from '../time';
 import { isRiskyToTake, type Course } from './course';
 import { isLogged, type Dose } from './dose';
+import { hasLapsed } from './reconcile';
 
 export interface AgendaItem {
   course: Course;
@@ -46,6 +47,13 @@ export function agendaOf(courses: readonly Course[], moment: Moment): AgendaSlot
     .filter((item) => isOnAgenda(item, moment));
   const slots = [...groupBy(items, ({ dose }) => dose.scheduledAt)].map(([at, items]) => ({ at, items }));
   return sortBy(slots, ({ at }) => at);
+}
+
+/** Moves the slots that are due at `now` to the front. It ignores dose status, so logging never reorders the list. */
+export function sortDueSlotsFirst(slots: readonly AgendaSlot[], now: Instant): AgendaSlot[] {
+  const isDue = ({ at, items }: AgendaSlot): boolean =>
+    at <= now && items.some(({ dose }) => !hasLapsed(dose, now));
+  return [...slots.filter(isDue), ...slots.filter((slot) => !isDue(slot))];
 }
 
 /**

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useCallback, useState, type ReactNode } from 'react';
-import { isSettled, type AgendaSlot } from '../../core/doses/agenda';
+import { isSettled, sortDueSlotsFirst, type AgendaSlot } from '../../core/doses/agenda';
 import { sum } from '../../core/lists';
 import { AfterPaint, Button, Card, CardHeading } from '../../design';
 import { useWording } from '../../i18n';
@@ -19,7 +19,7 @@ export function Agenda({ slots }: { slots: AgendaSlot[] }): ReactNode {
   useFocusEffect(useCallback(() => () => setWatchingSince(clock.now()), [clock]));
 
   const settled = slots.filter((slot) => isSettled(slot, watchingSince, now));
-  const open = slots.filter((slot) => !settled.includes(slot));
+  const open = sortDueSlotsFirst(slots, now).filter((slot) => !settled.includes(slot));
   const allDone = open.length === 0;
   return (
     <>
