@@ -1,6 +1,6 @@
 import type { Language } from '../core/languages';
 import { range } from '../core/lists';
-import { rounded } from '../core/numbers';
+import { exact, rounded } from '../core/numbers';
 import { addDays, type ClockTime, type LocalDate, type Month } from '../core/time';
 import { firstWeekdayIn, regionFor, type DeviceLocale } from './locale';
 
@@ -24,7 +24,7 @@ export interface Format {
   locale: string;
   /** ISO weekdays in the order of the local week. */
   week: number[];
-  /** Unrounded, unless `digits` fixes the decimal places. */
+  /** Unrounded, with thirds as fractions, unless `digits` fixes the decimal places. */
   number(value: number, digits?: number): string;
   /** As a field holds it: the local decimal mark and no grouping. Null is empty. */
   typedNumber(value: number | null): string;
@@ -61,6 +61,15 @@ function cached<Options, Formatter>(build: (options: Options) => Formatter): (op
   };
 }
 
+/** Thirds have no finite decimal form, so they are formatted as fractions: "1/3", "29 2/3". */
+function formatUnrounded(value: number, formatter: Intl.NumberFormat): string {
+  const integerPart = Math.trunc(value);
+  const numerator = exact((value - integerPart) * 3);
+  if (numerator !== 1 && numerator !== 2) return formatter.format(value);
+  const fraction = `${formatter.format(numerator)}/${formatter.format(3)}`;
+  return integerPart === 0 ? fraction : `${formatter.format(integerPart)}\u00a0${fraction}`;
+}
+
 export function createFormat(language: Language, device: DeviceLocale): Format {
   const region = regionFor(language, device);
   const locale = `${language}-${region}`;
@@ -75,9 +84,11 @@ export function createFormat(language: Language, device: DeviceLocale): Format {
       new Intl.DateTimeFormat(`${locale}-u-ca-${calendar}`, { ...options, timeZone: 'UTC' }),
   );
   const number = (value: number, digits?: number): string =>
-    numbers({ minimumFractionDigits: digits ?? 0, maximumFractionDigits: digits ?? 8 }).format(
-      digits === undefined ? value : rounded(value, digits),
-    );
+    digits === undefined
+      ? formatUnrounded(value, numbers({ maximumFractionDigits: 8 }))
+      : numbers({ minimumFractionDigits: digits, maximumFractionDigits: digits }).format(
+          rounded(value, digits),
+        );
   const leftToRight = (text: string): string => (language === 'ar' ? `\u2066${text}\u2069` : text);
 
   return {
@@ -85,7 +96,7 @@ export function createFormat(language: Language, device: DeviceLocale): Format {
     week: range(7).map((index) => ((firstWeekday - 1 + index) % 7) + 1),
     number,
     typedNumber: (value) =>
-      value === null ? '' : numbers({ useGrouping: false, maximumFractionDigits: 8 }).format(value),
+      value === null ? '' : formatUnrounded(value, numbers({ useGrouping: false, maximumFractionDigits: 8 })),
     signed(value, digits = 0) {
       const size = number(Math.abs(value), digits);
       return size === number(0, digits) ? size : leftToRight(`${value > 0 ? '+' : '−'}${size}`);

@@ -75,3 +75,17 @@ test('halves round away from zero, and an amount is never rounded', () => {
     '0.125',
   ]);
 });
+
+test.each([
+  [1 / 3, '1/3'],
+  [89 / 3, '29\u00a02/3'],
+  [0.333333, '0.333333'],
+])('the amount %d is formatted as %s', (value, expected) => {
+  expect(formatFor('en-US').number(value)).toBe(expected);
+});
+
+test.each(TAGS)('in %s a field value with thirds parses to the same number', (tag) => {
+  const format = formatFor(tag);
+  const value = 29 + 2 / 3;
+  expect(parseNumber(format.typedNumber(value), format)).toEqual({ kind: 'number', value });
+});
