@@ -10,6 +10,7 @@ import { Card, Column, Divider, IconTile, Row, Text } from '../../../design';
 import { dayText, fluidText, useWording } from '../../../i18n';
 import { useMoment } from '../../../runtime';
 import { StatusBadge } from '../StatusBadge';
+import { CompleteUnloggedButton } from './CompleteUnloggedButton';
 import { Figures } from './Figures';
 import { SessionButtons, type SessionProps } from './SessionButtons';
 
@@ -98,11 +99,12 @@ export function ExchangeDayCard({
         )}
       </Heading>
       <Column>
-        {/* Keyed by place, so that the list can reuse a card's rows for another day. */}
-        {day.exchanges.map((session, place) => (
-          <Exchange key={place} session={session} onDelete={onDelete} />
+        {/* Keyed by index, so that the list can reuse a card's rows for another day. */}
+        {day.exchanges.map((session, index) => (
+          <Exchange key={index} session={session} onDelete={onDelete} />
         ))}
       </Column>
+      <CompleteUnloggedButton sessions={day.exchanges} />
     </Card>
   );
 }
