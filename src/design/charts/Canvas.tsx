@@ -4,6 +4,7 @@ import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { Direction } from '../components/Layout';
 import { Text } from '../components/Text';
 import { useColors } from '../theme';
+import { TEXT_SIZES } from '../type';
 import type { Drawing, Shape } from './drawing';
 
 const LABEL = { width: 96, height: 18 };
@@ -36,12 +37,21 @@ function ShapePath({ shape }: { shape: Shape }): ReactNode {
   );
 }
 
+interface CanvasProps {
+  drawing: Drawing;
+  over?: readonly Shape[];
+  /** Multiplies every coordinate, stroke width and label size of `drawing`. */
+  scale?: number;
+}
+
 /** Labels are ordinary text, so that they get the app's font and the system's shaping of Arabic and Thai. */
-export function Canvas({ drawing, over = [] }: { drawing: Drawing; over?: readonly Shape[] }): ReactNode {
+export function Canvas({ drawing, over = [], scale = 1 }: CanvasProps): ReactNode {
   const { width, height, shapes, labels } = drawing;
+  const scaledSize = { width: width * scale, height: height * scale };
+  const labelFont = { fontSize: TEXT_SIZES.small * scale, lineHeight: LABEL.height * scale };
   return (
-    <Direction ltr aria-hidden style={[styles.canvas, { width, height }]}>
-      <Svg width={width} height={height}>
+    <Direction ltr aria-hidden style={[styles.canvas, scaledSize]}>
+      <Svg {...scaledSize} viewBox={`0 0 ${width} ${height}`}>
         {[...shapes, ...over].map((shape, index) => (
           <ShapePath key={index} shape={shape} />
         ))}
@@ -55,8 +65,11 @@ export function Canvas({ drawing, over = [] }: { drawing: Drawing; over?: readon
           allowFontScaling={false}
           style={[
             styles.label,
-            { top: y - LABEL.height / 2 },
-            leads ? { right: width - x } : { left: x - LABEL.width / 2, width: LABEL.width },
+            labelFont,
+            { top: (y - LABEL.height / 2) * scale },
+            leads
+              ? { right: (width - x) * scale }
+              : { left: (x - LABEL.width / 2) * scale, width: LABEL.width * scale },
           ]}
         >
           {text}
@@ -68,5 +81,5 @@ export function Canvas({ drawing, over = [] }: { drawing: Drawing; over?: readon
 
 const styles = StyleSheet.create({
   canvas: { pointerEvents: 'none' },
-  label: { position: 'absolute', lineHeight: LABEL.height },
+  label: { position: 'absolute' },
 });

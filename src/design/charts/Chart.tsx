@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, type GestureResponderEvent } from 'react-native';
 import { Column, Row } from '../components/Layout';
 import { Text } from '../components/Text';
 import { space } from '../tokens';
@@ -22,6 +22,9 @@ export interface ChartProps {
   height?: number;
 }
 
+/** The narrowest unscaled width at which the axis labels do not overlap. */
+const MIN_DRAWING_WIDTH = 220;
+
 function Legend({ legend }: Pick<Graph, 'legend'>): ReactNode {
   return (
     <Row wrap style={styles.legend}>
@@ -41,14 +44,16 @@ export function Chart({ graph, label, stops, height = 180 }: ChartProps): ReactN
   const [width, setWidth] = useState(0);
   const [choice, setChoice] = useState<{ index: number; day?: number }>({ index: -1 });
   const touched = useRef<Spot | null>(null);
-  const drawing = width > 0 ? graph.draw({ width, height }) : null;
+  const { fontScale } = useWindowDimensions();
+  const scale = Math.max(1, Math.min(fontScale, width / MIN_DRAWING_WIDTH));
+  const drawing = width > 0 ? graph.draw({ width: width / scale, height }) : null;
   // A choice lapses when another period puts another day in its place.
   const index = stops[choice.index]?.day === choice.day ? choice.index : -1;
   const chosen = stops[index];
   const setIndex = (next: number): void => setChoice({ index: next, day: stops[next]?.day });
 
   function noteTouch({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
-    touched.current = Number.isFinite(locationX) ? { x: locationX, y: locationY } : null;
+    touched.current = Number.isFinite(locationX) ? { x: locationX / scale, y: locationY / scale } : null;
   }
 
   // A key or a screen reader presses without a place, and starts at the newest stop.
@@ -69,9 +74,9 @@ export function Chart({ graph, label, stops, height = 180 }: ChartProps): ReactN
         onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}
         onPressIn={noteTouch}
         onPress={choose}
-        style={{ height }}
+        style={{ height: height * scale }}
       >
-        {drawing && <Canvas drawing={drawing} over={chosen && drawing.highlight(chosen.day)} />}
+        {drawing && <Canvas drawing={drawing} scale={scale} over={chosen && drawing.highlight(chosen.day)} />}
       </Pressable>
       {chosen && (
         <Readout
