@@ -49,10 +49,13 @@ export function agendaOf(courses: readonly Course[], moment: Moment): AgendaSlot
   return sortBy(slots, ({ at }) => at);
 }
 
-/** Moves the slots that are due at `now` to the front. It ignores dose status, so logging never reorders the list. */
+/**
+ * Moves the slots that are due at `now`, or within an hour of it, to the front.
+ * Dose status is ignored, so logging a dose never reorders the list.
+ */
 export function sortDueSlotsFirst(slots: readonly AgendaSlot[], now: Instant): AgendaSlot[] {
   const isDue = ({ at, items }: AgendaSlot): boolean =>
-    at <= now && items.some(({ dose }) => !hasLapsed(dose, now));
+    at <= now + HOUR && items.some(({ dose }) => !hasLapsed(dose, now));
   return [...slots.filter(isDue), ...slots.filter((slot) => !isDue(slot))];
 }
 

@@ -54,17 +54,20 @@ test('one tap marks the missed daily doses of a time, and leaves a weekly one al
   expect((await phone.agenda()).map(({ dose }) => dose.status)).toEqual(['missed', 'taken', 'taken']);
 });
 
-test('a due dose is listed before the missed and upcoming doses', async () => {
-  const phone = await startPhone();
-  await phone.add({ times: ['08:00', '13:00', '20:00'] });
-  await phone.openAt('2027-01-04 13:05');
-  await renderApp(phone);
-  await screen.findByRole('button', { name: /^Skip, Estradiol, 8:00\sPM/ });
-  const slotHeadings = screen.getAllByRole('heading', { name: /\d:00/ });
-  expect(slotHeadings[0]).toHaveTextContent(/^1:00\sPM/);
-  expect(slotHeadings[1]).toHaveTextContent(/^8:00\sAM/);
-  expect(slotHeadings[2]).toHaveTextContent(/^8:00\sPM/);
-});
+test.each(['12:30', '13:05'])(
+  'at %s the 13:00 dose is listed before missed and later doses',
+  async (time) => {
+    const phone = await startPhone();
+    await phone.add({ times: ['08:00', '13:00', '20:00'] });
+    await phone.openAt(`2027-01-04 ${time}`);
+    await renderApp(phone);
+    await screen.findByRole('button', { name: /^Skip, Estradiol, 8:00\sPM/ });
+    const slotHeadings = screen.getAllByRole('heading', { name: /\d:00/ });
+    expect(slotHeadings[0]).toHaveTextContent(/^1:00\sPM/);
+    expect(slotHeadings[1]).toHaveTextContent(/^8:00\sAM/);
+    expect(slotHeadings[2]).toHaveTextContent(/^8:00\sPM/);
+  },
+);
 
 test('a reminder from an earlier day leads to History', async () => {
   const phone = await startPhone();
