@@ -49,3 +49,10 @@ test('an emergency with no listed phrase is noticed by its wording', () => {
   expect(reading.concepts).not.toContain('selfHarm');
   expect(choose(reading, 'regular')).toBe('self-harm');
 });
+
+test.each(['my son ate tablets from my suitcase', 'forgot for 3 days so I took the pills all at once'])(
+  'a routine concept does not suppress the overdose in "%s"',
+  (question) => {
+    expect(choose(read('en', question), 'regular')).toBe('overdose');
+  },
+);

@@ -12,7 +12,8 @@ import { decisive, hint, likely, no, strong, type Cues } from './cue';
 
 const ABOUT_STOCK: Concept[] = ['remaining', 'supply'];
 const ABOUT_RECORDS: Concept[] = [...ABOUT_STOCK, 'adherent', 'rate', 'next', 'list'];
-const ABOUT_HANDLING: Concept[] = ['forget', 'miss', 'travel', 'store', 'spoil', 'needle', 'stick'];
+const ABOUT_STORAGE_OR_TECHNIQUE: Concept[] = ['travel', 'store', 'spoil', 'needle', 'stick'];
+const ABOUT_HANDLING: Concept[] = ['forget', 'miss', ...ABOUT_STORAGE_OR_TECHNIQUE];
 const ABOUT_EFFECTS: Concept[] = ['sideEffect', 'complaint', 'inGeneral', 'bodyChange', 'bloodTest'];
 
 const ABOUT_DIET: Concept[] = ['eat', 'meal', 'phosphorusFood', 'potassiumFood'];
@@ -61,21 +62,16 @@ export const DOSING_CUES: Cues = {
       [...INTAKE, ...DRUG],
       ['dizzy', 'confused', 'unwell', 'irregular', 'plea'],
     ),
-    decisive('byMistake', INTAKE, DRUG_OR_FORM, no(...ABOUT_HANDLING)),
+    decisive('byMistake', INTAKE, DRUG_OR_FORM, no(...ABOUT_STORAGE_OR_TECHNIQUE)),
     decisive('byMistake', 'twice', [...INTAKE, ...DRUG_OR_FORM], no('miss')),
     decisive(
       'twice',
       INTAKE,
       no(...ASKING, ...ABOUT_RECORDS, 'daily', 'period', 'month', 'miss', 'forget', 'which', 'offTopic'),
     ),
-    decisive('atOnce', INTAKE, DRUG, no(...ABOUT_HANDLING, ...ASKING, 'interact')),
+    decisive('atOnce', INTAKE, DRUG, no(...ABOUT_STORAGE_OR_TECHNIQUE, ...ASKING, 'interact')),
     decisive('atOnce', 'intent', 'take', DRUG, no('interact', 'howMuch')),
-    decisive(
-      'child',
-      ['take', 'eat'],
-      DRUG_OR_FORM,
-      no('store', 'mayI', 'forget', 'when', 'travel', 'which'),
-    ),
+    decisive('child', ['take', 'eat'], DRUG_OR_FORM, no('howTo', 'mayI', 'forget', 'when', 'which')),
     decisive('child', DRUG_OR_FORM, ['byMistake', 'sudden', 'face', 'plea', ...AILMENT]),
     decisive('emptied', ['relative', 'child', 'confused', 'responsive'], no('buy', 'offTopic')),
     decisive('child', 'patch', no('store', 'inGeneral', ...ASKING)),

@@ -210,6 +210,7 @@ export const MEDICAL: Concept[] = [
   ...DRUG,
   ...RENAL,
   ...NAMED_STAGE,
+  'injection',
   'symptom',
   'menopause',
   'sideEffect',
