@@ -2,17 +2,22 @@ import { readKnowledge, readQuestions } from '../../../../dev/assistant/files';
 import { grade } from '../../../../dev/assistant/grade';
 import { problemsOf } from '../../../../dev/assistant/validate';
 import { LANGUAGES } from '../../languages';
+import { MODES } from '../../settings';
 import { createMatcher } from '..';
 
 describe.each(LANGUAGES)('%s', (language) => {
   const knowledge = readKnowledge(language);
+  const questions = [...readQuestions(language, 'tuning'), ...readQuestions(language, 'held-out')];
 
   test('is complete, shows the same figures as English and resolves every chip', () => {
     expect(problemsOf(knowledge, readKnowledge('en'))).toEqual([]);
   });
 
+  test('has a valid mode on every labelled question', () => {
+    expect(questions.filter(({ mode }) => !MODES.includes(mode))).toEqual([]);
+  });
+
   test('answers its labelled questions and misses no emergency', () => {
-    const questions = [...readQuestions(language, 'tuning'), ...readQuestions(language, 'held-out')];
     const { right, wrong, misses } = grade(createMatcher(knowledge), questions);
     expect(misses.filter(({ mark }) => mark === 'unsafe')).toEqual([]);
     expect(right).toBeGreaterThanOrEqual(0.9);
