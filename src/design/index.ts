@@ -28,7 +28,7 @@ export { Labelled } from './forms/Labelled';
 export { LeaveGuard } from './forms/LeaveGuard';
 export { PickerContext } from './forms/PickerButton';
 export { TextBox } from './forms/TextBox';
-export { createReader, typedResolver, type Reader } from './forms/typedResolver';
+export { createReader, useTypedResolver, type Reader } from './forms/useTypedResolver';
 export { useRefusal } from './forms/useRefusal';
 export { themed, useColors, useDark } from './theme';
 export { TARGET, corner, space, type Colors, type Tone } from './tokens';

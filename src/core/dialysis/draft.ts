@@ -1,10 +1,11 @@
 import * as z from 'zod';
-import { dateAt, instantAt, timeAt, type Instant, type Moment } from '../time';
+import { dateAt, instantAt, type Instant, type Moment } from '../time';
 import { problem } from '../validation';
 import { createPlannedSession } from './plan';
-import { checkRepeat, repeatStarts, timingFields, type Timing } from './repeat';
+import { checkRepeat, repeatStarts, timingFields } from './repeat';
 import { checkPressures, sessionFields } from './schema';
 import { SESSION_STATUSES, type Session } from './session';
+import { resolveStartInstant } from './startInstant';
 import { RESULTS, changed, hasReadings } from './status';
 
 const draftFields = sessionFields.extend({
@@ -15,23 +16,12 @@ const draftFields = sessionFields.extend({
 /** What the editor holds, once read. */
 export type SessionDraft = z.infer<typeof draftFields>;
 
-/** An unchanged date and time keep their instant, which matters in the hour that the clocks repeat. */
-export function startOf(
-  { date, time }: Omit<Timing, 'repeat'>,
-  saved: Session | null,
-  zone: string,
-): Instant {
-  const start = saved?.scheduledStart;
-  const unchanged = start !== undefined && dateAt(start, zone) === date && timeAt(start, zone) === time;
-  return unchanged ? start : instantAt(date, time, zone);
-}
-
 export function draftSchema(saved: Session | null, { now, zone }: Moment): z.ZodType<SessionDraft> {
   return draftFields
     .superRefine(checkPressures)
     .superRefine(checkRepeat)
     .superRefine((draft, context) => {
-      if (startOf(draft, saved, zone) <= now) return;
+      if (resolveStartInstant(draft, saved, zone) <= now) return;
       const field =
         RESULTS.find((result) => draft[result] !== null) ??
         (draft.chosenStatus === 'completed' && 'chosenStatus');
@@ -41,7 +31,7 @@ export function draftSchema(saved: Session | null, { now, zone }: Moment): z.Zod
 
 export function editedSession(saved: Session, draft: SessionDraft, { now, zone }: Moment): Session {
   const { date, time, repeat, chosenStatus, ...fields } = draft;
-  const scheduledStart = startOf(draft, saved, zone);
+  const scheduledStart = resolveStartInstant(draft, saved, zone);
   return changed(saved, { ...fields, scheduledStart, timeZone: zone }, chosenStatus, now);
 }
 

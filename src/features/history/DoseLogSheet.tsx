@@ -13,7 +13,7 @@ import {
   FormTime,
   Sheet,
   Text,
-  typedResolver,
+  useTypedResolver,
   useNotices,
   type Reader,
 } from '../../design';
@@ -34,7 +34,9 @@ interface Props {
   onClose(): void;
 }
 
-const answerSchema = z.object({ status: z.enum(DOSE_STATUSES), takenAt: z.number().optional() });
+function createAnswerSchema(): z.ZodType<DoseAnswer> {
+  return z.object({ status: z.enum(DOSE_STATUSES), takenAt: z.number().optional() });
+}
 
 export function DoseLogSheet({ dose, medication, status = dose.status, onClose }: Props): ReactNode {
   const wording = useWording();
@@ -61,7 +63,7 @@ export function DoseLogSheet({ dose, medication, status = dose.status, onClose }
       date: typedDate(dateAt(shown, moment.zone), format),
       time: format.time(timeAt(shown, moment.zone)),
     },
-    resolver: typedResolver(answerSchema, wording, toAnswer),
+    resolver: useTypedResolver(createAnswerSchema, wording, toAnswer),
   });
   const choices: DoseStatus[] = ['taken', 'skipped', dose.scheduledAt > moment.now ? 'pending' : 'missed'];
   const taken = useWatch({ control, name: 'status' }) === 'taken';

@@ -5,7 +5,7 @@ import type { Medication } from '../../core/medications/medication';
 import { MAX_QUANTITY, MIN_QUANTITY, addStock } from '../../core/medications/stock';
 import { between } from '../../core/validation';
 import { refillMedication } from '../../db/medicationChanges';
-import { Button, FormNumber, Sheet, Text, typedResolver, useNotices } from '../../design';
+import { Button, FormNumber, Sheet, Text, useTypedResolver, useNotices } from '../../design';
 import { amountText, useWording } from '../../i18n';
 import { useWrite } from '../../runtime';
 
@@ -21,8 +21,8 @@ export function RefillSheet({ medication, onClose }: { medication: Medication; o
 
   const { control, handleSubmit } = useForm<{ quantity: string }, unknown, { quantity: number }>({
     defaultValues: { quantity: '' },
-    resolver: typedResolver(
-      z.object({ quantity: between(MIN_QUANTITY, MAX_QUANTITY - stock) }),
+    resolver: useTypedResolver(
+      () => z.object({ quantity: between(MIN_QUANTITY, MAX_QUANTITY - stock) }),
       wording,
       (values, read) => ({ quantity: read.number('quantity', values.quantity) }),
     ),

@@ -5,7 +5,15 @@ import { draftSchema, type SessionDraft } from '../../../core/dialysis/draft';
 import { couldBeEarly } from '../../../core/dialysis/logInto';
 import { HOUR } from '../../../core/time';
 import { saveDraft, type SaveAnswers, type SaveOutcome } from '../../../db/sessionsChanges';
-import { AfterPaint, Button, LeaveGuard, Page, typedResolver, useNotices, useRefusal } from '../../../design';
+import {
+  AfterPaint,
+  Button,
+  LeaveGuard,
+  Page,
+  useTypedResolver,
+  useNotices,
+  useRefusal,
+} from '../../../design';
 import { useWording } from '../../../i18n';
 import { goBack, useMoment, useRuntime } from '../../../runtime';
 import { sessionText } from '../sessionText';
@@ -38,8 +46,8 @@ export function SessionEditor({ saved, draft, lastFillMl, extendedSeries }: Open
   const [finished, setFinished] = useState(false);
   const form = useForm<SessionValues, unknown, SessionDraft>({
     defaultValues,
-    resolver: typedResolver(
-      draftSchema(saved, moment),
+    resolver: useTypedResolver(
+      () => draftSchema(saved, moment),
       wording,
       (values: SessionValues, read) => readDraft(values, read, wording),
       fieldOfIssue,

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { startOf } from '../../../core/dialysis/draft';
 import { USUAL_DURATION_MIN, createPlannedSession } from '../../../core/dialysis/plan';
 import type { Session } from '../../../core/dialysis/session';
+import { resolveStartInstant } from '../../../core/dialysis/startInstant';
 import { changed } from '../../../core/dialysis/status';
 import { createReader } from '../../../design';
 import { useWording } from '../../../i18n';
@@ -24,7 +24,7 @@ export function useTypedSession(form: SessionForm, saved: Session | null): Sessi
 
   const slot = {
     type: values.type,
-    scheduledStart: startOf({ date, time }, saved, zone),
+    scheduledStart: resolveStartInstant({ date, time }, saved, zone),
     durationMin: read.whole('durationMin', values.durationMin) ?? USUAL_DURATION_MIN[values.type],
   };
   const before =

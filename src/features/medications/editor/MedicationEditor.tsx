@@ -3,7 +3,15 @@ import { useForm, useFormState } from 'react-hook-form';
 import type { Medication, MedicationInput } from '../../../core/medications/medication';
 import { medicationSchema } from '../../../core/medications/schema';
 import { addMedication, editMedication } from '../../../db/medicationChanges';
-import { AfterPaint, Button, LeaveGuard, Page, typedResolver, useNotices, useRefusal } from '../../../design';
+import {
+  AfterPaint,
+  Button,
+  LeaveGuard,
+  Page,
+  useTypedResolver,
+  useNotices,
+  useRefusal,
+} from '../../../design';
 import { useWording } from '../../../i18n';
 import { goBack, useMoment, useRuntime, useSettings, useWrite } from '../../../runtime';
 import { ExtrasCards } from './ExtrasCards';
@@ -41,7 +49,7 @@ export function MedicationEditor({
   const [saved, setSaved] = useState(false);
   const form = useForm<MedicationValues, unknown, MedicationInput>({
     defaultValues,
-    resolver: typedResolver(medicationSchema, wording, readMedication, fieldOfIssue),
+    resolver: useTypedResolver(() => medicationSchema, wording, readMedication, fieldOfIssue),
   });
   const { isDirty } = useFormState({ control: form.control });
 

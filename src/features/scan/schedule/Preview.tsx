@@ -21,7 +21,7 @@ import {
   Loaded,
   Page,
   Text,
-  typedResolver,
+  useTypedResolver,
   useNotices,
   useRefusal,
 } from '../../../design';
@@ -73,7 +73,7 @@ export function Preview({ photo, reading, questions, onRescan }: Props): ReactNo
 
   const form: AnswersForm = useForm({
     defaultValues: firstValues(questions, format),
-    resolver: typedResolver(answersSchema(questions), wording, readAnswers),
+    resolver: useTypedResolver(() => answersSchema(questions), wording, readAnswers),
   });
   const { control } = form;
   const { isDirty } = useFormState({ control });

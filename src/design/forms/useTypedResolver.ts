@@ -1,9 +1,12 @@
 import { toNestErrors } from '@hookform/resolvers';
+import { useEffect, useEffectEvent } from 'react';
 import type { FieldError, FieldValues, Resolver } from 'react-hook-form';
 import type * as z from 'zod';
 import { parseNumber } from '../../core/numbers';
 import type { ClockTime, LocalDate } from '../../core/time';
 import { problemText, readDate, readTime, typedDate, type Wording } from '../../i18n';
+
+const SCHEMA_PRELOAD_DELAY_MS = 300;
 
 /** Reads typed text. Empty text is null; so is unreadable text, whose error goes beside the field `name`. */
 export interface Reader {
@@ -51,17 +54,26 @@ export function createReader({ t, format }: Wording, errors: Record<string, Fiel
   };
 }
 
-/** Validates a form of typed text: `toCandidate` reads the text, and the schema checks what it read. */
-export function typedResolver<Values extends FieldValues, Output>(
-  schema: z.ZodType<Output>,
+/**
+ * Validates a form of typed text: `toCandidate` parses the text, and the schema validates the result.
+ * `getSchema` first runs shortly after mount, so that loading zod delays neither the first render nor the submit.
+ */
+export function useTypedResolver<Values extends FieldValues, Output>(
+  getSchema: () => z.ZodType<Output>,
   wording: Wording,
   toCandidate: (values: Values, read: Reader) => unknown,
   fieldOf: (issuePath: string) => string = (path) => path,
 ): Resolver<Values, unknown, Output> {
+  const preloadSchema = useEffectEvent(getSchema);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => preloadSchema(), SCHEMA_PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
   return (values, _context, options) => {
     const errors: Record<string, FieldError> = {};
     const read = createReader(wording, errors);
-    const result = schema.safeParse(toCandidate(values, read));
+    const result = getSchema().safeParse(toCandidate(values, read));
     for (const issue of result.error?.issues ?? [])
       read.refuse(fieldOf(issue.path.join('.')), problemText(issue, wording));
     if (result.success && Object.keys(errors).length === 0) return { values: result.data, errors: {} };
