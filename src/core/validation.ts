@@ -11,6 +11,11 @@ export function problem(
   return { params: { key, values } };
 }
 
+/** Reports a cross-field validation error at `path`, with the catalogue's `messageKey` as its message. */
+export function addIssue(context: z.RefinementCtx, path: (string | number)[], messageKey: string): void {
+  context.addIssue({ code: 'custom', path, ...problem(messageKey) });
+}
+
 export function between(min: number, max: number): z.ZodNumber {
   return z.number().refine((value) => value >= min && value <= max, problem('problems.range', { min, max }));
 }

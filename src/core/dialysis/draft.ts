@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { dateAt, instantAt, type Instant, type Moment } from '../time';
-import { problem } from '../validation';
+import { addIssue } from '../validation';
 import { createPlannedSession } from './plan';
 import { checkRepeat, repeatStarts, timingFields } from './repeat';
 import { checkPressures, sessionFields } from './schema';
@@ -25,7 +25,7 @@ export function draftSchema(saved: Session | null, { now, zone }: Moment): z.Zod
       const field =
         RESULTS.find((result) => draft[result] !== null) ??
         (draft.chosenStatus === 'completed' && 'chosenStatus');
-      if (field) context.addIssue({ code: 'custom', path: [field], ...problem('dialysis.problems.future') });
+      if (field) addIssue(context, [field], 'dialysis.problems.future');
     });
 }
 

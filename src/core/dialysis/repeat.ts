@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { sortBy } from '../lists';
 import { datesIn, daysBetween, instantAt, weekdayOf, type Instant } from '../time';
-import { clockTime, localDate, problem, wholeBetween } from '../validation';
+import { addIssue, clockTime, localDate, wholeBetween } from '../validation';
 
 export const MAX_SESSIONS_A_DAY = 8;
 const MAX_REPEAT_DAYS = 366;
@@ -24,18 +24,17 @@ export type Timing = z.infer<typeof timingFields>;
 export function checkRepeat({ date, time, repeat }: Timing, context: z.RefinementCtx): void {
   if (!repeat) return;
   const { weekdays, moreTimes, until } = repeat;
-  const refuse = (key: string, ...path: (string | number)[]): void =>
-    context.addIssue({ code: 'custom', path: ['repeat', ...path], ...problem(key) });
 
   moreTimes.forEach((other, index) => {
     if (other === time || moreTimes.indexOf(other) < index)
-      refuse('problems.repeatedTime', 'moreTimes', index);
+      addIssue(context, ['repeat', 'moreTimes', index], 'problems.repeatedTime');
   });
-  if (weekdays.length === 0) refuse('problems.noWeekday', 'weekdays');
-  else if (until < date) refuse('problems.endBeforeStart', 'until');
-  else if (daysBetween(date, until) > MAX_REPEAT_DAYS) refuse('dialysis.problems.tooFar', 'until');
+  if (weekdays.length === 0) addIssue(context, ['repeat', 'weekdays'], 'problems.noWeekday');
+  else if (until < date) addIssue(context, ['repeat', 'until'], 'problems.endBeforeStart');
+  else if (daysBetween(date, until) > MAX_REPEAT_DAYS)
+    addIssue(context, ['repeat', 'until'], 'dialysis.problems.tooFar');
   else if (!datesIn({ from: date, to: until }).some((day) => weekdays.includes(weekdayOf(day))))
-    refuse('dialysis.problems.noDays', 'until');
+    addIssue(context, ['repeat', 'until'], 'dialysis.problems.noDays');
 }
 
 export const timingSchema = timingFields.superRefine(checkRepeat);

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { MAX_NOTES_LENGTH, between, problem, textUpTo, wholeBetween } from '../validation';
+import { MAX_NOTES_LENGTH, addIssue, between, problem, textUpTo, wholeBetween } from '../validation';
 import { MAX_ML, PRESSURES } from './readings';
 import { SESSION_TYPES, type Measurements } from './session';
 
@@ -33,13 +33,11 @@ export const sessionFields = z.object({
 
 /** A blood pressure needs both numbers, the first above the second. */
 export function checkPressures(values: Measurements, context: z.RefinementCtx): void {
-  const refuse = (key: string, field: string): void =>
-    context.addIssue({ code: 'custom', path: [field], ...problem(key) });
-
   for (const [top, bottom] of PRESSURES) {
     const [high, low] = [values[top], values[bottom]];
     if (high === null && low === null) continue;
-    if (high === null || low === null) refuse('dialysis.problems.bothNumbers', high === null ? top : bottom);
-    else if (high <= low) refuse('dialysis.problems.systolicAbove', top);
+    if (high === null || low === null)
+      addIssue(context, [high === null ? top : bottom], 'dialysis.problems.bothNumbers');
+    else if (high <= low) addIssue(context, [top], 'dialysis.problems.systolicAbove');
   }
 }

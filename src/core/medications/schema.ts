@@ -2,10 +2,10 @@ import * as z from 'zod';
 import { sortBy } from '../lists';
 import {
   MAX_NOTES_LENGTH,
+  addIssue,
   between,
   clockTime,
   localDate,
-  problem,
   textUpTo,
   wholeBetween,
 } from '../validation';
@@ -54,18 +54,18 @@ export const FIELDS_OF_TYPE: Record<ScheduleType, TypeField[]> = {
 /** The rules that span fields. */
 export function checkSchedule(schedule: ScheduleFields, context: z.RefinementCtx): void {
   const { scheduleType, times, startDate, endDate } = schedule;
-  const refuse = (key: string, ...path: (string | number)[]): void =>
-    context.addIssue({ code: 'custom', path, ...problem(key) });
 
-  if (scheduleType === 'weekly' && !schedule.weekdays?.length) refuse('problems.noWeekday', 'weekdays');
+  if (scheduleType === 'weekly' && !schedule.weekdays?.length)
+    addIssue(context, ['weekdays'], 'problems.noWeekday');
   for (const field of FIELDS_OF_TYPE[scheduleType]) {
-    if (schedule[field] === null) refuse('problems.required', field);
+    if (schedule[field] === null) addIssue(context, [field], 'problems.required');
   }
-  if (scheduleType === 'everyNHours' && times.length > 1) refuse('problems.oneTimeOnly', 'times', 1);
+  if (scheduleType === 'everyNHours' && times.length > 1)
+    addIssue(context, ['times', 1], 'problems.oneTimeOnly');
   times.forEach((time, index) => {
-    if (times.indexOf(time) < index) refuse('problems.repeatedTime', 'times', index);
+    if (times.indexOf(time) < index) addIssue(context, ['times', index], 'problems.repeatedTime');
   });
-  if (endDate && endDate < startDate) refuse('problems.endBeforeStart', 'endDate');
+  if (endDate && endDate < startDate) addIssue(context, ['endDate'], 'problems.endBeforeStart');
 }
 
 export function inOrder<Fields extends ScheduleFields>(fields: Fields): Fields {

@@ -4,7 +4,7 @@ import { sessionFields } from '../dialysis/schema';
 import type { Session, SessionType } from '../dialysis/session';
 import { addDays, instantAt, type ClockTime, type LocalDate, type Moment } from '../time';
 import { readTimetable, type TimetableContext } from '../timetable';
-import { clockTime, localDate, problem } from '../validation';
+import { addIssue, clockTime, localDate } from '../validation';
 import { isDoubted, type Reading } from './reading';
 
 /** What a schedule leaves open. */
@@ -60,14 +60,12 @@ export function questionsOf({ text }: Reading, context: TimetableContext): Quest
 
 export function answersSchema({ weekdays, asksTime }: Questions): z.ZodType<Answers> {
   return answerFields.superRefine((answers, context) => {
-    const refuse = (field: keyof Answers, key = 'problems.required'): void =>
-      context.addIssue({ code: 'custom', path: [field], ...problem(key) });
     const { from, to, time, durationMin } = answers;
-    if (weekdays.length > 0 && !from) refuse('from');
-    if (weekdays.length > 0 && !to) refuse('to');
-    if (from && to && to < from) refuse('to', 'problems.endBeforeStart');
-    if (asksTime && !time) refuse('time');
-    if (!durationMin) refuse('durationMin');
+    if (weekdays.length > 0 && !from) addIssue(context, ['from'], 'problems.required');
+    if (weekdays.length > 0 && !to) addIssue(context, ['to'], 'problems.required');
+    if (from && to && to < from) addIssue(context, ['to'], 'problems.endBeforeStart');
+    if (asksTime && !time) addIssue(context, ['time'], 'problems.required');
+    if (!durationMin) addIssue(context, ['durationMin'], 'problems.required');
   });
 }
 
