@@ -1,8 +1,8 @@
-import { and, eq, gt, lte, ne } from 'drizzle-orm';
-import { hasLapsed, type Session } from '../core/dialysis/session';
-import { moveSessionToTimeZone } from '../core/dialysis/timeZone';
+import { and, eq, gt, lte, ne, or } from 'drizzle-orm';
+import { reconcileSession } from '../core/dialysis/reconcile';
+import type { Session } from '../core/dialysis/session';
 import { MAX_REMINDERS } from '../core/reminders/plan';
-import type { Instant } from '../core/time';
+import type { Instant, Moment } from '../core/time';
 import type { Db } from './database';
 import { sessions } from './schema';
 import { saveSessions } from './sessions';
@@ -28,25 +28,22 @@ export function sessionsToRemind(db: Db, now: Instant): Promise<Session[]> {
     .limit(2 * MAX_REMINDERS);
 }
 
-/** Moves the sessions planned in another time zone to `timeZone`. Returns true when any row changed. */
-export async function syncSessionTimeZones(db: Db, timeZone: string): Promise<boolean> {
-  const staleSessions = await db
-    .select()
-    .from(sessions)
-    .where(and(eq(sessions.status, 'planned'), ne(sessions.timeZone, timeZone)));
-  await saveSessions(
-    db,
-    staleSessions.map((session) => moveSessionToTimeZone(session, timeZone)),
+/** Applies `reconcileSession` to every row that it can change. Returns true when any row changed. */
+export async function updateUnloggedSessions(db: Db, moment: Moment): Promise<boolean> {
+  const { now, zone } = moment;
+  const isStartedOrInOtherZone = and(
+    eq(sessions.status, 'planned'),
+    or(lte(sessions.scheduledStart, now), ne(sessions.timeZone, zone)),
   );
-  return staleSessions.length > 0;
-}
-
-/** Applies the 24-hour rule. True when any session changed. */
-export async function markLapsedSessions(db: Db, now: Instant): Promise<boolean> {
-  const lapsed = (await startedSessions(db, now)).filter((session) => hasLapsed(session, now));
-  await saveSessions(
-    db,
-    lapsed.map((session): Session => ({ ...session, status: 'missed', notLogged: true })),
+  const isLapsedInFuture = and(
+    eq(sessions.status, 'missed'),
+    gt(sessions.scheduledStart, now),
+    eq(sessions.notLogged, true),
   );
-  return lapsed.length > 0;
+  const storedSessions = await db.select().from(sessions).where(or(isStartedOrInOtherZone, isLapsedInFuture));
+  const changedSessions = storedSessions
+    .map((session) => reconcileSession(session, moment))
+    .filter((session, index) => session !== storedSessions[index]);
+  await saveSessions(db, changedSessions);
+  return changedSessions.length > 0;
 }

@@ -177,3 +177,10 @@ test('the five wellness scores share one row in German at 320 px', async ({ app,
   const top = async (name) => (await page.getByRole('radio', { name }).boundingBox()).y;
   await expect.poll(async () => (await top(/^5, /)) - (await top(/^1, /))).toBe(0);
 });
+
+test('the next exchange keeps its local time after a time zone change', async ({ app, page }) => {
+  await app.open('peritoneal', {}, '2027-01-07 13:00');
+  await expect(app.button(/^Next session, Today, 5:00\sPM/)).toBeVisible();
+  await page.evaluate(() => dev.setZone('Pacific/Auckland'));
+  await expect(app.button(/^Next session, Today, 10:00\sPM/)).toBeVisible();
+});

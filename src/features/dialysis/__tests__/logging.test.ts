@@ -99,6 +99,14 @@ describe('reminders', () => {
     expect(patient.pendingTimes()).toEqual(['2027-01-04 07:45']);
   });
 
+  test('are restored after a clock that was ahead is corrected', async () => {
+    const patient = await startPatient({ at: '2027-01-04 06:00' });
+    await patient.add(ONE_WEEK);
+    await patient.openAt('2027-03-01 06:00');
+    await patient.openAt('2027-01-04 06:00');
+    expect(patient.pendingTimes()).toEqual(['2027-01-04 06:30', '2027-01-06 06:30', '2027-01-08 06:30']);
+  });
+
   test('follow an edit, a cancellation and a delete, and outlast a change of mode', async () => {
     const patient = await startPatient();
     await patient.add(ONE_WEEK);
