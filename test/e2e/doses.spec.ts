@@ -134,6 +134,22 @@ test('a patch changed early is logged from its own day, and is then not reminded
   expect(await times()).not.toContain(sunday);
 });
 
+test('Take is not remounted during startup, which would cancel a press in progress', async ({
+  app,
+  page,
+}) => {
+  await app.open('dosesMonth');
+  await page.addInitScript(() => {
+    const observer = new MutationObserver(() => {
+      globalThis.firstTakeButton ??= document.querySelector('[aria-label^="Take, "]');
+    });
+    observer.observe(document, { subtree: true, childList: true });
+  });
+  await page.reload();
+  await expect(app.button(/^Take, Atorvastatin/)).toBeVisible();
+  expect(await page.evaluate(() => globalThis.firstTakeButton.isConnected)).toBe(true);
+});
+
 test('Today rolls over at midnight by itself', async ({ app, page }) => {
   await page.clock.install();
   await app.open('regular', {}, '2027-01-07 23:59');

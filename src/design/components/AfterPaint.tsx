@@ -1,12 +1,6 @@
 import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
 
-interface Props {
-  when?: boolean;
-  /** Drawn until then. */
-  first?: ReactNode;
-}
-
-/** Draws its children after the first paint, so that what matters most does not wait for them. */
-export function AfterPaint({ when = true, first, children }: PropsWithChildren<Props>): ReactNode {
-  return useDeferredValue(true, !when) ? children : first;
+/** Defers rendering its children until after the first paint, unless `when` is false. */
+export function AfterPaint({ when = true, children }: PropsWithChildren<{ when?: boolean }>): ReactNode {
+  return useDeferredValue(true, !when) ? children : null;
 }

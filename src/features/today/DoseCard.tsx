@@ -7,7 +7,7 @@ import { crowdedBy, isRiskyToTake } from '../../core/doses/course';
 import { isLogged } from '../../core/doses/dose';
 import { cyclePlace } from '../../core/medications/schedule';
 import { timeAt } from '../../core/time';
-import { AfterPaint, Badge, Banner, Card, ConfirmSheet, Row } from '../../design';
+import { Badge, Banner, Card, ConfirmSheet, Row } from '../../design';
 import { amountText, cycleText, useWording, whenText } from '../../i18n';
 import { useMoment } from '../../runtime';
 import { DoseBadge } from '../history';
@@ -30,40 +30,34 @@ export function DoseCard({ course, dose, foresee }: AgendaItem & { foresee: Fore
   const crowding = isLogged(dose) ? null : crowdedBy(course, dose, Math.max(now, dose.scheduledAt));
   const take = (): void => (isRiskyToTake(course, dose, now) ? setAsking(true) : actions.take());
 
-  const card = (
-    <Card style={styles.card}>
-      <MedicationHeading
-        medication={medication}
-        detail={place ? t('common.pair', { first: amount, second: cycleText(place, wording) }) : amount}
-      >
-        {dose.notLogged && <DoseBadge status="missed" />}
-      </MedicationHeading>
-      {crowding !== null && (
-        <Banner
-          tone="caution"
-          icon={TriangleAlert}
-          body={t('dose.lastTaken', { when: whenText(crowding, moment, wording) })}
-        />
-      )}
-      {dose.snoozedUntil !== null && dose.snoozedUntil > now && (
-        <Row>
-          <Badge
-            icon={AlarmClock}
-            label={t('dose.snoozedUntil', { time: format.time(timeAt(dose.snoozedUntil, zone)) })}
-          />
-        </Row>
-      )}
-      <DoseButtons course={course} dose={dose} actions={{ ...actions, take }} />
-    </Card>
-  );
-
   return (
     <>
-      <AfterPaint first={card}>
-        <Swipe enabled={dose.status === 'pending'} onTake={take} onSkip={actions.skip}>
-          {card}
-        </Swipe>
-      </AfterPaint>
+      <Swipe enabled={dose.status === 'pending'} onTake={take} onSkip={actions.skip}>
+        <Card style={styles.card}>
+          <MedicationHeading
+            medication={medication}
+            detail={place ? t('common.pair', { first: amount, second: cycleText(place, wording) }) : amount}
+          >
+            {dose.notLogged && <DoseBadge status="missed" />}
+          </MedicationHeading>
+          {crowding !== null && (
+            <Banner
+              tone="caution"
+              icon={TriangleAlert}
+              body={t('dose.lastTaken', { when: whenText(crowding, moment, wording) })}
+            />
+          )}
+          {dose.snoozedUntil !== null && dose.snoozedUntil > now && (
+            <Row>
+              <Badge
+                icon={AlarmClock}
+                label={t('dose.snoozedUntil', { time: format.time(timeAt(dose.snoozedUntil, zone)) })}
+              />
+            </Row>
+          )}
+          <DoseButtons course={course} dose={dose} actions={{ ...actions, take }} />
+        </Card>
+      </Swipe>
       {asking && (
         <ConfirmSheet
           title={t('dose.crowdedTitle')}
