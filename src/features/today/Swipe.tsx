@@ -1,9 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Badge, Row, space } from '../../design';
 import { useWording } from '../../i18n';
 
@@ -19,8 +18,7 @@ interface Props {
 export function Swipe({ enabled, onTake, onSkip, children }: PropsWithChildren<Props>): ReactNode {
   const { t, rtl } = useWording();
   const [dragging, setDragging] = useState(false);
-  const offset = useSharedValue(0);
-  const moved = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const [offset] = useState(() => new Animated.Value(0));
 
   const pan = Gesture.Pan()
     .runOnJS(true)
@@ -28,7 +26,7 @@ export function Swipe({ enabled, onTake, onSkip, children }: PropsWithChildren<P
     .activeOffsetX([-20, 20])
     .failOffsetY([-12, 12])
     .onStart(() => setDragging(true))
-    .onUpdate(({ translationX }) => offset.set(translationX))
+    .onUpdate(({ translationX }) => offset.setValue(translationX))
     .onEnd(({ translationX }, completed) => {
       if (!completed || Math.abs(translationX) < DISTANCE) return;
       if (translationX < 0 === rtl) onTake();
@@ -36,7 +34,7 @@ export function Swipe({ enabled, onTake, onSkip, children }: PropsWithChildren<P
     })
     .onFinalize(() => {
       setDragging(false);
-      offset.set(withTiming(0, { duration: 160 }));
+      Animated.timing(offset, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }).start();
     });
 
   return (
@@ -48,7 +46,7 @@ export function Swipe({ enabled, onTake, onSkip, children }: PropsWithChildren<P
         </Row>
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={moved}>{children}</Animated.View>
+        <Animated.View style={{ transform: [{ translateX: offset }] }}>{children}</Animated.View>
       </GestureDetector>
     </View>
   );
