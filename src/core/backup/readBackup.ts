@@ -22,7 +22,8 @@ import {
 } from './fields';
 import { BackupRefused, type BadField } from './refusal';
 
-function parseJson(text: string): unknown {
+/** Separate from `readBackup`, so that `text` can be garbage-collected during validation. Throws `BackupRefused`. */
+export function parseBackupJson(text: string): unknown {
   // Trimming also removes a byte-order mark.
   const json = text.trim();
   if (!json) throw new BackupRefused({ cause: 'empty' });
@@ -65,12 +66,12 @@ function recordAt(list: keyof Records, items: unknown[], index: number): BadFiel
 
 /** Checks the whole file and gives its records as this phone would store them. Throws `BackupRefused`. */
 export async function readBackup(
-  text: string,
+  parsedJson: unknown,
   moment: Moment,
   language: Language,
   progress: Progress,
 ): Promise<Backup> {
-  const file = ofThisVersion(parseJson(text));
+  const file = ofThisVersion(parsedJson);
   const outline = fileOutline.safeParse(file);
   if (!outline.success) throw refusalOf(file, outline.error);
   const { version, exportedAt, profile, ...lists } = outline.data;

@@ -1,5 +1,5 @@
 import { MAX_BACKUP_MB, type Backup, type Profile, type Progress } from '../../core/backup/backup';
-import { readBackup } from '../../core/backup/readBackup';
+import { parseBackupJson, readBackup } from '../../core/backup/readBackup';
 import { BackupRefused } from '../../core/backup/refusal';
 import type { Settings } from '../../core/settings';
 import { backupText } from '../../db/backupExport';
@@ -38,12 +38,8 @@ export async function exportBackup(runtime: Runtime, progress: Progress): Promis
 export async function openBackup(runtime: Runtime, file: PickedFile, progress: Progress): Promise<Backup> {
   try {
     if (file.bytes > MAX_BACKUP_MB * 1_000_000) throw new BackupRefused({ cause: 'tooLarge' });
-    return await readBackup(
-      await file.text(),
-      runtime.moment.get(),
-      runtime.settings.get().language,
-      progress,
-    );
+    const parsedJson = await file.text().then(parseBackupJson);
+    return await readBackup(parsedJson, runtime.moment.get(), runtime.settings.get().language, progress);
   } finally {
     file.discard();
   }
