@@ -177,7 +177,7 @@ test('a weekday pattern asks for its dates and time', async ({ app, page }) => {
   await scan(page, paragraphs(['LỊCH CHẠY THẬN NHÂN TẠO', 'Lọc máu vào thứ 2-4-6 hằng tuần']));
   await expect(app.text('Days found: Monday, Wednesday, Friday')).toBeVisible();
   await app.tap('Continue');
-  await expect(app.text('This is needed.')).toHaveCount(2);
+  await expect(app.text(/^This is needed\.$/)).toHaveCount(2);
 
   await app.fill({ 'End date': '01/12/2027', Time: '6:30' });
   await expectTicks(page, { 'Fri, Jan 8, 6:30 AM': true, 'Mon, Jan 11, 6:30 AM': true });
